@@ -1,0 +1,16 @@
+export { activity } from './activity';
+export { auth } from './auth';
+export { booking } from './booking';
+export { common } from './common';
+export { demo } from './demo';
+export { errors } from './errors';
+export { fields } from './fields';
+export { inspection } from './inspection';
+export { jobs } from './jobs';
+export { payment } from './payment';
+export { report } from './report';
+export { request } from './request';
+export { settings } from './settings';
+export { shell } from './shell';
+export { specialists } from './specialists';
+export { status } from './status';
