@@ -1,4 +1,4 @@
-import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosAdapter, type AxiosRequestConfig, type GenericAbortSignal } from 'axios';
 import * as v from 'valibot';
 import { contract, type Contract } from './contract';
 import {
@@ -26,7 +26,7 @@ export interface ClientOptions {
 export interface CallOptions {
   /** Give the same key when repeating a command whose outcome is unknown. */
   idempotencyKey?: string;
-  signal?: AbortSignal;
+  signal?: GenericAbortSignal;
 }
 
 export type Client = {
