@@ -9,3 +9,4 @@ export * from './limits';
 export * from './people';
 export * from './time';
 export * from './typed';
+export * from './vat';

@@ -1,2 +1,3 @@
 export * from './format';
 export * from './translator';
+export * from './field-message';

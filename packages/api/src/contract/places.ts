@@ -23,7 +23,7 @@ export const places = {
     path: '/places',
     summary: 'Suggest places in France for a town, a postcode or an address, best first',
     access: 'public',
-    input: v.object({ q: v.pipe(v.string(), v.maxLength(LIMITS.addressLine, 'too_long')) }),
+    input: v.object({ q: v.pipe(v.string(), v.maxLength(LIMITS.addressLine, 'line_too_long')) }),
     output: v.object({ places: v.array(Place), abroad: v.boolean() }),
   }),
   getPlaceAt: endpoint({
