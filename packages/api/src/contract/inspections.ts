@@ -18,7 +18,12 @@ export const Answer = v.object({
 export const Revision = v.object({ deviceId: Id, count: v.pipe(Integer, v.minValue(1)) });
 export type Revision = v.InferOutput<typeof Revision>;
 
-export const SavedAnswer = v.object({ ...Answer.entries, revision: Revision });
+export const SavedAnswer = v.object({
+  ...Answer.entries,
+  /** Null for an answer that was undone. */
+  result: v.nullable(Answer.entries.result),
+  revision: Revision,
+});
 export type SavedAnswer = v.InferOutput<typeof SavedAnswer>;
 
 export const AnswerChange = v.object({

@@ -9,7 +9,6 @@ export const NOTIFICATION_KINDS = [
   'booking.expired',
   'booking.cancelled',
   'booking.no_purchase',
-  'booking.closed',
   'inspection.started',
   'report.delivered',
   'price.entered',

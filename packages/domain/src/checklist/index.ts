@@ -1,1 +1,4 @@
-export {};
+export * from './answers';
+export * from './checklist';
+export { readingField, suggestedResult, type ReadingSpec } from './readings';
+export { variantFor, type Spot, type WithVariants } from './template';

@@ -4,10 +4,16 @@ import type { Move } from './moves';
 import type { BookingStatus } from './statuses';
 import { idleLapse, requestExpiry, visitLapse } from './time-limits';
 
+/** Why a booking needs someone from support. */
+export type TicketKind =
+  | 'inspection_overdue'
+  | 'price_dispute'
+  | 'payment_declined'
+  | 'payment_unknown'
+  | 'payment_overdue';
+
 export type DeadlineEffect =
-  | { move: Move }
-  | { remind: 'visit' | 'negotiation' }
-  | { ticket: 'inspection_overdue' | 'payment_unknown' | 'payment_overdue' };
+  { move: Move } | { remind: 'visit' | 'negotiation' } | { ticket: TicketKind };
 
 export type Deadline = DeadlineEffect & { at: Date };
 
