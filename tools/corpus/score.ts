@@ -1,0 +1,18 @@
+import { scorePlaces } from './places';
+import { scoreTypedInputs } from './typed-inputs';
+
+const FAILURES_SHOWN = 12;
+const folder = process.argv[2] ?? '../shared/data';
+const percent = (share: number): string => `${(share * 100).toFixed(1)} %`;
+
+for (const { name, total, failures, target } of [
+  ...scorePlaces(folder),
+  scoreTypedInputs(folder),
+]) {
+  const passed = total - failures.length;
+  const met = passed / total >= target;
+  if (!met) process.exitCode = 1;
+  const figures = `${passed}/${total}, ${percent(passed / total)} (target ${percent(target)})`;
+  console.log(`${met ? 'ok    ' : 'MISSED'} ${name}: ${figures}`);
+  for (const failure of failures.slice(0, FAILURES_SHOWN)) console.log(`         ${failure}`);
+}
