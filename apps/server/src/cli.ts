@@ -1,0 +1,34 @@
+import { demo } from './commands/demo';
+import { serve } from './commands/serve';
+import { StartupError } from './infra/startup-error';
+
+const COMMANDS = new Map([
+  ['demo', demo],
+  ['serve', serve],
+]);
+
+const USAGE = `Usage: vigie <command>
+
+  demo    the trial: an embedded database with sample data, on this computer only
+  serve   the real service, on PostgreSQL`;
+
+function explain(error: unknown): unknown {
+  if (error instanceof StartupError) return error.message;
+  const { code, port } = error as { code?: string; port?: number };
+  return code === 'EADDRINUSE' ? `Port ${String(port)} is taken. Set PORT to another.` : error;
+}
+
+try {
+  const command = COMMANDS.get(process.argv[2] ?? '');
+  if (!command) throw new StartupError(USAGE);
+  const stop = await command(process.env);
+
+  // A terminal's Ctrl-C arrives twice: directly, and again from npm.
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => void (stopping ??= stop().then(() => process.exit(0))));
+  }
+} catch (error) {
+  console.error(explain(error));
+  process.exit(1);
+}

@@ -1,0 +1,27 @@
+create function refuse_change() returns trigger language plpgsql as $$
+begin
+  raise exception 'a row of % never changes', tg_table_name;
+end
+$$;
+
+create table answers (
+  booking_id uuid not null references bookings,
+  code text not null,
+  result text check (result in ('ok', 'warning', 'defect', 'not_checked')),
+  findings text[] not null,
+  reading double precision,
+  note text not null,
+  device_id uuid not null,
+  revision bigint not null,
+  primary key (booking_id, code)
+);
+
+create table reports (
+  booking_id uuid primary key references bookings,
+  opinion text not null check (opinion in ('favourable', 'unfavourable')),
+  summary text not null,
+  submitted_at timestamptz not null
+);
+
+create trigger reports_are_final before update on reports
+  for each row execute function refuse_change();

@@ -1,0 +1,28 @@
+import { contract } from '@vigie/api';
+import { route, type Module } from '../../infra/http/route';
+import { createBooking } from './create-booking';
+import { disputePrice, enterPrice } from './negotiate';
+import { plainMove } from './plain-move';
+import { getBooking, listBookings } from './read-bookings';
+import { runDeadlines } from './run-deadlines';
+
+export { lockBooking, type LockedBooking } from './lock-booking';
+export { amend, checkMove, move } from './move';
+export { createBooking, enterPrice, getBooking, plainMove };
+
+export const bookings: Module = {
+  routes: [
+    route(contract.createBooking, createBooking),
+    route(contract.listBookings, listBookings),
+    route(contract.getBooking, getBooking),
+    route(contract.acceptBooking, plainMove('accept', 'specialist')),
+    route(contract.declineBooking, plainMove('decline', 'specialist')),
+    route(contract.withdrawFromJob, plainMove('withdraw', 'specialist')),
+    route(contract.cancelBooking, plainMove('cancel', 'buyer')),
+    route(contract.reportNoShow, plainMove('reportNoShow', 'buyer')),
+    route(contract.walkAway, plainMove('walkAway', 'buyer')),
+    route(contract.enterPrice, enterPrice),
+    route(contract.disputePrice, disputePrice),
+  ],
+  jobs: [runDeadlines],
+};

@@ -1,0 +1,32 @@
+import type { BookingFacts, Powertrain } from '@vigie/domain';
+import type { Selectable } from 'kysely';
+import type { Caller } from '../../infra/access-tokens';
+import type { Transaction } from '../../infra/context';
+import type { Tables } from '../../infra/database/engine';
+import { refusal } from '../../infra/refusal';
+
+export type LockedBooking = Selectable<Tables['bookings']> & BookingFacts & Powertrain;
+
+export function partyColumn(caller: Caller): 'buyerId' | 'specialistId' {
+  return caller.role === 'specialist' ? 'specialistId' : 'buyerId';
+}
+
+/** Someone else's booking gets the same answer as one that does not exist. */
+export async function lockBooking(
+  { db }: Transaction,
+  bookingId: string,
+  party: Caller | 'system',
+): Promise<LockedBooking> {
+  const byId = db
+    .selectFrom('bookings')
+    .innerJoin('slots', 'slots.id', 'slotId')
+    .innerJoin('vehicles', 'vehicles.id', 'vehicleId')
+    .selectAll('bookings')
+    .select(['startsAt as slotStart', 'fuel', 'gearbox'])
+    .where('bookings.id', '=', bookingId)
+    .forNoKeyUpdate('bookings');
+  const own =
+    party === 'system' ? byId : byId.where(`bookings.${partyColumn(party)}`, '=', party.id);
+  const row = await own.executeTakeFirstOrThrow(() => refusal('not_found'));
+  return { ...row, slotProposedBy: null };
+}

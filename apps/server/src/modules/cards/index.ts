@@ -1,0 +1,9 @@
+import { contract } from '@vigie/api';
+import { route, type Module } from '../../infra/http/route';
+import { getCard, saveCard } from './cards';
+
+export { requireCard, saveCard } from './cards';
+
+export const cards: Module = {
+  routes: [route(contract.getCard, getCard), route(contract.saveCard, saveCard)],
+};

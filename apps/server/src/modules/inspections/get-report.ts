@@ -1,0 +1,30 @@
+import type { contract, InputOf, Report } from '@vigie/api';
+import { checklistFor, isComplete } from '@vigie/domain';
+import type { Caller } from '../../infra/access-tokens';
+import type { Scope } from '../../infra/context';
+import { refusal } from '../../infra/refusal';
+import { getBooking } from '../bookings';
+import { readAnswers } from './stored-answers';
+
+export async function getReport(
+  scope: Scope,
+  caller: Caller,
+  input: InputOf<typeof contract.getReport>,
+): Promise<Report> {
+  const booking = await getBooking(scope, caller, input);
+  const report = await scope.db
+    .selectFrom('reports')
+    .select(['opinion', 'summary', 'submittedAt'])
+    .where('bookingId', '=', booking.id)
+    .executeTakeFirstOrThrow(() => refusal('too_early'));
+
+  const stored = await readAnswers(scope, booking.id);
+  const answers = stored.map(({ revision, ...answer }) => answer).filter(isComplete);
+  const byCode = new Map(answers.map((answer) => [answer.code, answer]));
+  const checklist = checklistFor(booking.checklistVersion, booking.vehicle);
+  return {
+    ...report,
+    submittedAt: report.submittedAt.toISOString(),
+    answers: checklist.flatMap(({ code }) => byCode.get(code) ?? []),
+  };
+}

@@ -1,0 +1,40 @@
+import type { Booking, contract, InputOf } from '@vigie/api';
+import { checklistFor, guaranteeUntil, missingCheckpoints } from '@vigie/domain';
+import type { Caller } from '../../infra/access-tokens';
+import type { Transaction } from '../../infra/context';
+import { refusal } from '../../infra/refusal';
+import { checkMove, getBooking, lockBooking, move } from '../bookings';
+import { mergeAnswers } from './merge-answers';
+
+const codesOf = (items: readonly { code: string }[]): { codes: string[] } => ({
+  codes: items.map(({ code }) => code),
+});
+
+export async function submitReport(
+  tx: Transaction,
+  specialist: Caller,
+  { bookingId, opinion, summary, answers: changes }: InputOf<typeof contract.submitReport>,
+): Promise<Booking> {
+  const booking = await lockBooking(tx, bookingId, specialist);
+  checkMove(tx, booking, 'submitReport', 'specialist');
+
+  const { answers, conflicts } = await mergeAnswers(tx, booking, changes);
+  if (conflicts.length > 0) throw refusal('answers_conflict', codesOf(conflicts));
+  const missing = missingCheckpoints(checklistFor(booking.checklistVersion, booking), answers);
+  if (missing.length > 0) throw refusal('checklist_incomplete', codesOf(missing));
+
+  const submittedAt = tx.clock.now();
+  await tx.db.insertInto('reports').values({ bookingId, opinion, summary, submittedAt }).execute();
+  const delivered = await move(tx, booking, 'submitReport', 'specialist', {
+    opinion,
+    reportDeliveredAt: submittedAt,
+    guaranteeUntil: guaranteeUntil(submittedAt),
+  });
+  await move(
+    tx,
+    delivered,
+    opinion === 'favourable' ? 'openNegotiation' : 'adviseAgainst',
+    'system',
+  );
+  return getBooking(tx, specialist, { bookingId });
+}

@@ -1,0 +1,1 @@
+export { openTicket } from './open-ticket';

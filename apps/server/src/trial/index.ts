@@ -1,0 +1,2 @@
+export { prepareTrial } from './prepare-trial';
+export { trialRoutes } from './trial-routes';

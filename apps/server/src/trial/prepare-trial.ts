@@ -1,0 +1,45 @@
+import { after, DAY_MS } from '@vigie/domain';
+import type { AdjustableClock } from '../infra/clock';
+import { createUser } from '../modules/accounts';
+import { saveCard } from '../modules/cards';
+import type { Server } from '../server';
+import { playBooking } from './play-booking';
+import { SAMPLE_CARS } from './sample-cars';
+import { addSampleSpecialists } from './sample-specialists';
+
+/** Adds the sample data at the first start; afterwards, puts the clock back where it was left. */
+export async function prepareTrial(server: Server, clock: AdjustableClock): Promise<void> {
+  const { ctx } = server;
+  const known = await ctx.db.selectFrom('trial').select('clockOffsetMs').executeTakeFirst();
+  if (known) {
+    clock.offsetMs = known.clockOffsetMs;
+    return;
+  }
+
+  const [specialistId = ''] = await ctx.transaction(addSampleSpecialists);
+  const { id: buyerId } = await createUser(ctx, {
+    firstName: 'Élise',
+    lastName: 'Martin',
+    role: 'buyer',
+    language: 'fr',
+    email: 'buyer@sample.invalid',
+    phone: '+33639989999',
+    billingAddress: { street: '2 rue de l’Exemple', postcode: '59000', city: 'Lille' },
+  });
+  const buyer = { id: buyerId, role: 'buyer', sessionId: '' } as const;
+  const specialist = { id: specialistId, role: 'specialist', sessionId: '' } as const;
+  await saveCard(ctx, buyer, { token: 'test_success' });
+
+  const today = clock.now();
+  for (const car of SAMPLE_CARS)
+    await playBooking({ server, clock, buyer, specialist }, car, today);
+  clock.offsetMs = 0;
+
+  // The past is not news: only what happened today is left unread.
+  await ctx.db
+    .updateTable('notifications')
+    .set({ readAt: today })
+    .where('createdAt', '<', after(today, -DAY_MS))
+    .execute();
+  await ctx.db.insertInto('trial').values({ buyerId, specialistId, seededAt: today }).execute();
+}
