@@ -85,6 +85,7 @@ export async function createServer({ engine, ...parts }: ServerParts): Promise<S
     finishJobs: () => queue.finish(),
     listen: async (address, more = []) => {
       const routes = [...MODULES.flatMap((module) => module.routes ?? []), ...more];
+      for (const module of MODULES) module.warmUp?.();
       app = await createApp(ctx, routes, sockets);
       return Number(new URL(await app.listen(address)).port);
     },

@@ -1,5 +1,5 @@
 import type { Booking } from '@vigie/api';
-import { after, DAY_MS, MINUTE_MS } from '@vigie/domain';
+import { after, DAY_MS, earliest, MINUTE_MS } from '@vigie/domain';
 import type { Caller } from '../infra/access-tokens';
 import type { AdjustableClock } from '../infra/clock';
 import type { Transaction } from '../infra/context';
@@ -43,7 +43,7 @@ export async function playBooking(cast: Cast, car: SampleCar, today: Date): Prom
   if (stage === 'cancelled') await later(50, (tx) => plainMove('cancel', 'buyer')(tx, buyer, one));
   if (['declined', 'cancelled', 'accepted'].includes(stage)) return;
 
-  clock.set(new Date(booking.slot.start));
+  clock.set(earliest(new Date(booking.slot.start), after(today, -40 * MINUTE_MS)));
   await later(4, (tx) => plainMove('start', 'specialist')(tx, specialist, one));
   const answers = sampleAnswers(car);
   if (stage === 'inspecting') {

@@ -34,12 +34,13 @@ export async function prepareTrial(server: Server, clock: AdjustableClock): Prom
   for (const car of SAMPLE_CARS)
     await playBooking({ server, clock, buyer, specialist }, car, today);
   clock.offsetMs = 0;
+  await server.runSweeps();
 
-  // The past is not news: only what happened today is left unread.
+  // The past is not news: only the latest requests are left unread.
   await ctx.db
     .updateTable('notifications')
     .set({ readAt: today })
-    .where('createdAt', '<', after(today, -DAY_MS))
+    .where((eb) => eb('createdAt', '<', after(today, -DAY_MS / 4)).or('createdAt', '>=', today))
     .execute();
   await ctx.db.insertInto('trial').values({ buyerId, specialistId, seededAt: today }).execute();
 }

@@ -97,10 +97,10 @@ export const SAMPLE_CARS: readonly SampleCar[] = [
   },
   {
     vehicle: car('Toyota Yaris', 2020, 47_000, { fuel: 'hybrid', gearbox: 'automatic' }),
-    town: 'Harfleur',
+    town: 'Sainte-Adresse',
     askingCents: 15_900_00,
     stage: 'inspecting',
-    daysAgo: 2,
+    daysAgo: 1,
   },
   {
     vehicle: car('Renault Zoé', 2020, 39_000, { fuel: 'electric', gearbox: 'automatic' }),

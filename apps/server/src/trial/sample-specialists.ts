@@ -102,7 +102,7 @@ interface SampleReview {
 function sampleReviews(index: number, now: Date): SampleReview[] {
   const count = index % 7 === 2 ? 0 : 3 + ((4 + index * 5) % 9);
   return Array.from({ length: count }, (_, nth) => {
-    const [rating, comment] = pick(REVIEWS, index * 3 + nth);
+    const [rating, comment] = pick(REVIEWS, index + nth * 3);
     const createdAt = after(now, -(9 + nth * 23 + (index % 11)) * DAY_MS);
     const author = `${pick(FIRST_NAMES, index + nth * 5 + 2)} ${pick(LAST_NAMES, index + nth).charAt(0)}.`;
     return { author, rating, comment, createdAt, inspectedAt: after(createdAt, -2 * DAY_MS) };

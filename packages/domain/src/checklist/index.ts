@@ -1,4 +1,4 @@
 export * from './answers';
 export * from './checklist';
-export { readingField, suggestedResult, type ReadingSpec } from './readings';
+export { readingField, resultAfterReading, suggestedResult, type ReadingSpec } from './readings';
 export { variantFor, type Spot, type WithVariants } from './template';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { reading } from '../typed/issues';
 import { readHundredths } from '../typed/numbers';
-import type { CheckResult } from './answers';
+import type { CheckResult, DraftAnswer } from './answers';
 
 type Range = readonly [min: number, max: number];
 
@@ -49,6 +49,28 @@ export function suggestedResult({ thresholds }: ReadingSpec, value: number): Che
   if (!thresholds) return null;
   if (within(thresholds.ok, value)) return 'ok';
   return within(thresholds.tolerable, value) ? 'warning' : 'defect';
+}
+
+const SEVERITY: readonly (CheckResult | null)[] = ['ok', 'warning', 'defect'];
+
+/**
+ * A reading sets the result that it suggests, but never softens one that the specialist chose for
+ * another reason: a tyre with a cut is a defect whatever its tread.
+ */
+export function resultAfterReading(
+  spec: ReadingSpec,
+  before: DraftAnswer,
+  value: number | null,
+): CheckResult | null {
+  const suggested = value === null ? null : suggestedResult(spec, value);
+  const cameFromReading =
+    before.reading !== null &&
+    suggestedResult(spec, before.reading) === before.result &&
+    before.findings.length === 0;
+  if (suggested === null) return before.result;
+  return cameFromReading || SEVERITY.indexOf(suggested) > SEVERITY.indexOf(before.result)
+    ? suggested
+    : before.result;
 }
 
 /** Reads "1,6", "1.6 mm" or "88 000 km". */

@@ -22,6 +22,13 @@ export function optionalField<Value>(field: Field<Value>): Field<Value | null> {
   );
 }
 
+/** Null in the form until one is picked, and never null in the result. */
+export function chosen<Value>(
+  schema: v.GenericSchema<Value>,
+): v.GenericSchema<Value | null, Value> {
+  return v.nonNullable(v.nullable(schema), 'required') as v.GenericSchema<Value | null, Value>;
+}
+
 const { askingCents, negotiatedCents, rateBp, ...sameWhenTyped } = valueFields;
 
 /** From text as people type or paste it to the value that the API takes. */

@@ -1,3 +1,70 @@
 import { defineMessages } from '../define-messages';
 
-export const activity = defineMessages({ fr: {}, en: {} });
+export const activity = defineMessages({
+  fr: {
+    title: 'Activité',
+    empty: 'Rien de neuf',
+    emptyText: 'Les nouvelles de vos inspections s’afficheront ici.',
+    unread: 'Nouveau',
+    booking: {
+      requested: '{{name}} vous demande une inspection.',
+      accepted: '{{name}} a accepté votre demande.',
+      declined: '{{name}} a refusé votre demande.',
+      expired: 'La demande est restée sans réponse : elle est refusée.',
+      cancelled: 'L’inspection avec {{name}} est annulée.',
+      no_purchase: 'La réservation se termine sans achat.',
+    },
+    inspection: {
+      started: '{{name}} a commencé l’inspection.',
+    },
+    report: {
+      delivered: 'Le rapport est prêt.',
+    },
+    price: {
+      entered: '{{name}} a saisi le prix négocié : à vous de confirmer.',
+      disputed: '{{name}} conteste le prix.',
+      confirmed: '{{name}} a confirmé le prix.',
+    },
+    payment: {
+      failed: 'Le paiement a été refusé. Changez de carte.',
+      succeeded: 'La commission est payée.',
+    },
+    reminder: {
+      visit: 'Rappel : l’inspection a lieu dans moins de 24 h.',
+      negotiation: 'Rappel : {{name}} attend votre réponse sur le prix.',
+    },
+  },
+  en: {
+    title: 'Activity',
+    empty: 'Nothing new',
+    emptyText: 'News of your inspections will show here.',
+    unread: 'New',
+    booking: {
+      requested: '{{name}} is asking you for an inspection.',
+      accepted: '{{name}} has accepted your request.',
+      declined: '{{name}} has declined your request.',
+      expired: 'The request went unanswered, so it is declined.',
+      cancelled: 'The inspection with {{name}} is cancelled.',
+      no_purchase: 'The booking has ended with no purchase.',
+    },
+    inspection: {
+      started: '{{name}} has started the inspection.',
+    },
+    report: {
+      delivered: 'The report is ready.',
+    },
+    price: {
+      entered: '{{name}} has entered the negotiated price for you to confirm.',
+      disputed: '{{name}} disputes the price.',
+      confirmed: '{{name}} has confirmed the price.',
+    },
+    payment: {
+      failed: 'The payment was declined. Change your card.',
+      succeeded: 'The fee has been paid.',
+    },
+    reminder: {
+      visit: 'Reminder: the inspection is within 24 hours.',
+      negotiation: 'Reminder: {{name}} is waiting to hear from you about the price.',
+    },
+  },
+});

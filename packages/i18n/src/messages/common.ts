@@ -1,3 +1,42 @@
 import { defineMessages } from '../define-messages';
 
-export const common = defineMessages({ fr: {}, en: {} });
+export const common = defineMessages({
+  fr: {
+    back: 'Retour',
+    close: 'Fermer',
+    retry: 'Réessayer',
+    save: 'Enregistrer',
+    loading: 'Chargement',
+    offline: 'Vous êtes hors ligne',
+    loadsWhenOnline: 'Cet écran s’affichera dès que le réseau reviendra.',
+    notLoaded: 'Chargement impossible',
+    showPassword: 'Afficher le mot de passe',
+    hidePassword: 'Masquer le mot de passe',
+    showMore: 'Afficher la suite',
+    optional: '{{label}} (facultatif)',
+    pending: 'En attente d’envoi',
+    fictional: 'Personne fictive',
+    noMoneyMoves: 'Paiements de test : aucun argent ne circule.',
+    crashed: 'Cet écran s’est arrêté',
+    crashedText: 'Ce qui était enregistré l’est toujours.',
+  },
+  en: {
+    back: 'Back',
+    close: 'Close',
+    retry: 'Try again',
+    save: 'Save',
+    loading: 'Loading',
+    offline: 'You are offline',
+    loadsWhenOnline: 'This screen will load as soon as you are back online.',
+    notLoaded: 'This did not load',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    showMore: 'Show more',
+    optional: '{{label}} (optional)',
+    pending: 'Pending',
+    fictional: 'Fictional person',
+    noMoneyMoves: 'Test payments: no money moves.',
+    crashed: 'This screen has stopped',
+    crashedText: 'Whatever was saved is still there.',
+  },
+});

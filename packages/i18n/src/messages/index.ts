@@ -1,12 +1,14 @@
 export { activity } from './activity';
 export { auth } from './auth';
 export { booking } from './booking';
+export { car } from './car';
 export { common } from './common';
 export { demo } from './demo';
 export { errors } from './errors';
 export { fields } from './fields';
 export { inspection } from './inspection';
 export { jobs } from './jobs';
+export { money } from './money';
 export { payment } from './payment';
 export { report } from './report';
 export { request } from './request';

@@ -1,3 +1,58 @@
 import { defineMessages } from '../define-messages';
 
-export const settings = defineMessages({ fr: {}, en: {} });
+export const settings = defineMessages({
+  fr: {
+    title: 'Réglages',
+    profile: 'Mes coordonnées',
+    profileLead:
+      'Le téléphone n’est partagé que pendant une inspection. L’adresse figure sur vos factures.',
+    phone: 'Téléphone',
+    street: 'Adresse de facturation',
+    postcode: 'Code postal',
+    city: 'Ville',
+    offer: 'Commission et rayon',
+    offerLead: 'Les réservations déjà faites gardent leur commission.',
+    rate: 'Commission',
+    rateHint: 'De {{min}} à {{max}} de l’économie.',
+    rateExample: 'Soit {{fee}} pour {{saving}} négociés.',
+    radius: 'Rayon d’intervention',
+    radiusHint: 'À vol d’oiseau depuis {{commune}}, de {{min}} à {{max}}.',
+    language: 'Langue',
+    languages: {
+      fr: 'Français',
+      en: 'English',
+    },
+    signOut: 'Se déconnecter',
+    unsent: {
+      title: 'Du travail reste à envoyer',
+      text: 'Il reste sur cet appareil, et partira quand vous vous reconnecterez avec ce compte.',
+    },
+  },
+  en: {
+    title: 'Settings',
+    profile: 'My details',
+    profileLead:
+      'Your phone number is shared only during an inspection. The address goes on your invoices.',
+    phone: 'Phone',
+    street: 'Billing address',
+    postcode: 'Postcode',
+    city: 'Town',
+    offer: 'Commission and radius',
+    offerLead: 'Bookings already made keep their commission.',
+    rate: 'Commission',
+    rateHint: 'From {{min}} to {{max}} of the saving.',
+    rateExample: 'That is {{fee}} for {{saving}} negotiated.',
+    radius: 'Service radius',
+    radiusHint: 'As the crow flies from {{commune}}, from {{min}} to {{max}}.',
+    language: 'Language',
+    languages: {
+      fr: 'Français',
+      en: 'English',
+    },
+    signOut: 'Sign out',
+    unsent: {
+      title: 'Some work has not been sent',
+      text: 'It stays on this device, and will be sent when you sign in to this account again.',
+    },
+  },
+});

@@ -29,6 +29,8 @@ export interface Route {
 export interface Module {
   routes?: readonly Route[];
   jobs?: readonly Job[];
+  /** Slow set-up that the first request should not have to wait for. */
+  warmUp?: () => unknown;
 }
 
 export function route<E extends Endpoint>(endpoint: E, useCase: NoInfer<UseCase<E>>): Route {

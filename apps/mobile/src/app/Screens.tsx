@@ -1,0 +1,87 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { User } from '@vigie/api';
+import type { ReactNode } from 'react';
+import { ChooseRoleScreen, SignInScreen, SignUpScreen, WelcomeScreen } from '../features/auth';
+import { BookingScreen, PriceScreen } from '../features/booking';
+import { DemoScreen } from '../features/demo';
+import { ChecklistScreen, OpinionScreen } from '../features/inspection';
+import { RequestButtons } from '../features/jobs';
+import { CardScreen } from '../features/payment';
+import { ReportScreen } from '../features/report';
+import { ConfirmBookingScreen, NewRequestScreen, withCarRequest } from '../features/request';
+import { OfferScreen, ProfileScreen } from '../features/settings';
+import { SpecialistScreen, SpecialistsScreen } from '../features/specialists';
+import { stackHeader } from '../ui';
+import { CrashBoundary } from './CrashBoundary';
+import { HomeTabs } from './HomeTabs';
+import type { Routes } from './routes';
+
+const Root = createNativeStackNavigator<Routes>();
+const BARE = { headerShown: false };
+
+const SpecialistsForCar = withCarRequest<object>(SpecialistsScreen);
+const SpecialistForCar = withCarRequest(SpecialistScreen);
+const ConfirmForCar = withCarRequest(ConfirmBookingScreen);
+
+/** Each person gets only their own screens, and new ones: nothing stays open from the last. */
+export function Screens({ user }: { user: User | undefined }): ReactNode {
+  return (
+    <Root.Navigator
+      screenOptions={stackHeader}
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+    >
+      <Root.Group navigationKey={user?.id ?? 'nobody'}>
+        {!user && (
+          <>
+            <Root.Screen name="Welcome" component={WelcomeScreen} options={BARE} />
+            <Root.Screen name="SignUp" component={SignUpScreen} />
+            <Root.Screen name="SignIn" component={SignInScreen} />
+          </>
+        )}
+        {user?.role === null && (
+          <Root.Screen name="ChooseRole" component={ChooseRoleScreen} options={BARE} />
+        )}
+        {user?.role && (
+          <>
+            <Root.Screen name="Home" component={HomeTabs} options={BARE} />
+            <Root.Screen name="Booking" getId={({ params }) => params.bookingId}>
+              {({ route }) => <BookingScreen route={route} RequestButtons={RequestButtons} />}
+            </Root.Screen>
+            <Root.Screen name="Report" component={ReportScreen} />
+            <Root.Screen name="Profile" component={ProfileScreen} />
+          </>
+        )}
+        {user?.role === 'buyer' && (
+          <>
+            <Root.Screen name="NewRequest" component={NewRequestScreen} />
+            <Root.Screen name="Specialists" component={SpecialistsForCar} />
+            <Root.Screen name="Specialist" component={SpecialistForCar} />
+            <Root.Screen name="ConfirmBooking" component={ConfirmForCar} />
+            <Root.Screen name="Card" component={CardScreen} />
+          </>
+        )}
+        {user?.role === 'specialist' && (
+          <>
+            <Root.Screen
+              name="Checklist"
+              component={ChecklistScreen}
+              getId={({ params }) => params.bookingId}
+            />
+            <Root.Screen
+              name="Opinion"
+              component={OpinionScreen}
+              getId={({ params }) => params.bookingId}
+            />
+            <Root.Screen
+              name="Price"
+              component={PriceScreen}
+              getId={({ params }) => params.bookingId}
+            />
+            <Root.Screen name="Offer" component={OfferScreen} />
+          </>
+        )}
+        <Root.Screen name="Demo" component={DemoScreen} />
+      </Root.Group>
+    </Root.Navigator>
+  );
+}

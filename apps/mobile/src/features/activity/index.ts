@@ -1,0 +1,3 @@
+export { ActivityScreen } from './ActivityScreen';
+export { NotificationBanner } from './NotificationBanner';
+export { useInbox } from './use-inbox';

@@ -1,0 +1,3 @@
+export { BookingScreen } from './BookingScreen';
+export { BuyerHomeScreen } from './BuyerHomeScreen';
+export { PriceScreen } from './PriceScreen';

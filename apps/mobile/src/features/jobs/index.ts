@@ -1,0 +1,2 @@
+export { JobsScreen } from './JobsScreen';
+export { RequestButtons } from './RequestButtons';

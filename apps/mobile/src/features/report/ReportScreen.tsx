@@ -1,0 +1,80 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { outlineReport } from '@vigie/i18n/checklist';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { carName, keptOffline, tallyOf, useAccount, useBooking } from '../../data';
+import {
+  AwaitingScreen,
+  Card,
+  Divider,
+  dotted,
+  Rows,
+  Screen,
+  Section,
+  Tally,
+  Text,
+  useWords,
+} from '../../ui';
+import { CarDiagram } from './CarDiagram';
+import { CategoryRow } from './CategoryRow';
+import { LineRow } from './LineRow';
+import { Verdict } from './Verdict';
+
+export const ReportScreen = observer(function ReportScreen({
+  route,
+}: StaticScreenProps<{ bookingId: string }>): ReactNode {
+  const { t, format, language } = useWords();
+  const { api } = useAccount();
+  const { booking, query } = useBooking(route.params.bookingId);
+  const reportQuery = useQuery({
+    ...keptOffline,
+    queryKey: ['report', route.params.bookingId],
+    queryFn: () => api.getReport(route.params),
+  });
+  const report = reportQuery.data;
+  if (!booking || !report)
+    return <AwaitingScreen title={t('report.title')} request={booking ? reportQuery : query} />;
+
+  const { findings, notChecked, sections } = outlineReport(language, booking, report.answers);
+  const signature = t('report.signed', {
+    name: booking.specialist.name,
+    date: format.date(report.submittedAt),
+  });
+  return (
+    <Screen title={t('report.title')} subtitle={dotted(carName(booking), booking.vehicle.year)}>
+      <Verdict report={report} />
+      <Tally counts={tallyOf(t, report.answers)} />
+      <Card>
+        <CarDiagram findings={findings} />
+        <Divider />
+        {findings.length === 0 && <Text color="muted">{t('report.noFindings')}</Text>}
+        {findings.map((line) => (
+          <LineRow key={line.code} line={line} number={line.number} />
+        ))}
+      </Card>
+      {notChecked.length > 0 && (
+        <Section title={t('report.notChecked')}>
+          <Card>
+            {notChecked.map((line) => (
+              <LineRow key={line.code} line={line} />
+            ))}
+          </Card>
+        </Section>
+      )}
+      <Section title={t('report.allPoints')}>
+        <Rows>
+          {sections.map((section) => (
+            <CategoryRow key={section.category} {...section} />
+          ))}
+        </Rows>
+      </Section>
+      <Section title={t('report.limits')}>
+        <Text variant="callout" color="muted">
+          {t('report.limitsText')}
+        </Text>
+      </Section>
+      <Verdict report={report} signature={signature} />
+    </Screen>
+  );
+});

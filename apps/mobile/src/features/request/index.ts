@@ -1,0 +1,3 @@
+export { ConfirmBookingScreen } from './ConfirmBookingScreen';
+export { NewRequestScreen } from './NewRequestScreen';
+export { withCarRequest } from './with-car-request';

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { chosen, LANGUAGES, type Language } from '@vigie/domain';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Percent from 'lucide-react-native/icons/percent';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useAccount, useCard, useDevice, useOwnProfile, useService } from '../../data';
+import {
+  Avatar,
+  Card,
+  dotted,
+  Inline,
+  Row,
+  Rows,
+  Screen,
+  Section,
+  Segmented,
+  Stack,
+  Text,
+  useWords,
+} from '../../ui';
+import { SignOutButton } from './SignOutButton';
+
+export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
+  const { t, format, language } = useWords();
+  const { chooseLanguage } = useDevice();
+  const { user, api } = useAccount();
+  const navigation = useNavigation();
+  const card = useCard().data?.card;
+  const profile = useOwnProfile().data?.profile;
+  const isTrial = useService()?.trial;
+
+  const changeLanguage = (chosen: Language): void => {
+    chooseLanguage(chosen);
+    // The screens follow the device's choice; the account's is only for what the server writes.
+    api.updateMe({ language: chosen }).catch(() => undefined);
+  };
+
+  return (
+    <Screen large title={t('settings.title')}>
+      <Card>
+        <Inline>
+          <Avatar name={`${user.firstName} ${user.lastName}`} />
+          <Stack gap="none" grow>
+            <Text variant="title">{`${user.firstName} ${user.lastName}`}</Text>
+            <Text variant="callout" color="muted">
+              {user.email}
+            </Text>
+          </Stack>
+        </Inline>
+      </Card>
+      <Rows>
+        <Row
+          icon={UserRound}
+          title={t('settings.profile')}
+          detail={user.phone && format.phone(user.phone)}
+          onPress={() => navigation.navigate('Profile')}
+        />
+        {user.role === 'buyer' && (
+          <Row
+            icon={CreditCard}
+            title={t('payment.title')}
+            detail={card && t('payment.saved', card)}
+            onPress={() => navigation.navigate('Card')}
+          />
+        )}
+        {profile && (
+          <Row
+            icon={Percent}
+            title={t('settings.offer')}
+            detail={dotted(format.rate(profile.rateBp), format.km(profile.radiusKm))}
+            onPress={() => navigation.navigate('Offer')}
+          />
+        )}
+        {isTrial && (
+          <Row
+            icon={FlaskConical}
+            title={t('demo.title')}
+            detail={t('demo.row')}
+            onPress={() => navigation.navigate('Demo')}
+          />
+        )}
+      </Rows>
+      <Section title={t('settings.language')}>
+        <Segmented
+          label={t('settings.language')}
+          options={LANGUAGES}
+          labelOf={(option) => t(`settings.languages.${option}`)}
+          value={language}
+          onChange={changeLanguage}
+        />
+      </Section>
+      <SignOutButton />
+    </Screen>
+  );
+});

@@ -1,0 +1,3 @@
+export { OfferScreen } from './OfferScreen';
+export { ProfileScreen } from './ProfileScreen';
+export { SettingsScreen } from './SettingsScreen';

@@ -1,0 +1,2 @@
+export { SpecialistScreen } from './SpecialistScreen';
+export { SpecialistsScreen } from './SpecialistsScreen';

@@ -1,0 +1,7 @@
+import '@fontsource-variable/inter/wght.css';
+import './page.css';
+import { createRoot } from 'react-dom/client';
+import { App } from '../src/app/App';
+
+const root = document.getElementById('root');
+if (root) createRoot(root).render(<App />);

@@ -1,0 +1,3 @@
+export * from './car-diagram';
+export * from './colors';
+export * from './scales';
