@@ -38,8 +38,8 @@ test('check 3: a car 25 km away is out of a 20 km radius, and inside one of 30 k
   specialist,
 }) => {
   await setOffer(specialist, { 'Service radius': '20' });
-  await describeCar(buyer, 'Lillebonne');
-  await buyer.sees('Claire R.');
+  await describeCar(buyer, 'Villers-sur-Mer');
+  await buyer.sees(/to see this Opel Corsa/);
   await expect(buyer.text('Karim B.')).toBeHidden();
 
   await setOffer(specialist, { 'Service radius': '30' });

@@ -6,13 +6,12 @@ test('check 6: at 149 of 150, submitting is blocked and the missing item is high
 }) => {
   await specialist.taps(/^Toyota Yaris/, 'Resume the inspection');
   await specialist.sees('146/150');
-  await specialist.taps(/^Road test/);
   await answerAll(specialist, YARIS_LEFT.slice(0, 3));
   await specialist.sees('149/150');
   await specialist.taps(/^Paperwork/);
   await expect(specialist.point('Registration certificate')).toBeInViewport();
 
-  await specialist.taps('Review and submit');
+  await specialist.taps(/^Submit$/);
   await specialist.sees('1 point needs an answer before you can submit.');
   const missing = specialist.point(YARIS_LEFT[3]);
   await expect(missing).toBeInViewport({ ratio: 1 });
@@ -27,7 +26,6 @@ test('check 7: an unfavourable report ends in no purchase, with no negotiation o
   await buyer.taps('Toyota Yaris');
   await specialist.taps(/^Toyota Yaris/, 'Resume the inspection');
   await specialist.sees('146/150');
-  await specialist.taps(/^Road test/);
   await answerAll(specialist, YARIS_LEFT);
   await submitOpinion(specialist, 'Unfavourable');
 

@@ -1,7 +1,7 @@
 import { checklistFor } from '@vigie/domain';
 import { checklistWording } from '@vigie/i18n/checklist';
 
-export const SUMMARY = 'A sound car with a full history. Two tyres are due.';
+const SUMMARY = 'A sound car with a full history. Two tyres are due.';
 
 export function labelsFor(language, car) {
   const wording = checklistWording(language, car);
@@ -49,7 +49,7 @@ export async function answerAll(specialist, labels, result = 'OK') {
 }
 
 export async function submitOpinion(specialist, opinion) {
-  await specialist.taps('Review and submit');
+  await specialist.taps(/^Submit$/);
   await specialist.picks(new RegExp(`^${opinion}`));
   await specialist.types({ 'Summary for the buyer': SUMMARY });
   await specialist.taps('Submit the report');

@@ -11,7 +11,7 @@ import { readEnvironment, settingsFrom, TrialEnvironment } from '../src/infra/se
 import { createServer } from '../src/server';
 import { newEngine } from './database';
 
-export const WEDNESDAY_MORNING = new Date('2027-01-06T06:00:00Z');
+const WEDNESDAY_MORNING = new Date('2027-01-06T06:00:00Z');
 
 export function clientFor(baseUrl, accessToken = () => null) {
   return createClient({ baseUrl, accessToken, newIdempotencyKey: randomUUID });

@@ -21,7 +21,7 @@ function tab(tabBarLabel: string, Glyph: Icon): BottomTabNavigationOptions {
   return {
     tabBarLabel,
     tabBarAccessibilityLabel: tabBarLabel,
-    tabBarIcon: ({ color }) => <Glyph size={24} color={String(color)} />,
+    tabBarIcon: ({ color }) => <Glyph size={24} color={color} />,
   };
 }
 

@@ -1,7 +1,7 @@
 export { refetch } from './booking-cache';
 export { carName, useBooking, useBookings, useCan } from './bookings';
 export { CARD_KEY, useCard } from './card';
-export { useCommand, useDeviceWrite, useMove, type Command } from './command';
+export { useCommand, useDeviceWrite, useMove } from './command';
 export {
   AccountContext,
   DeviceContext,

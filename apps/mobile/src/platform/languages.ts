@@ -2,8 +2,7 @@ import { Platform, Settings } from 'react-native';
 
 /** In order of preference. On an iPhone, `Intl` gives only the one that the app was opened in. */
 export function deviceLanguages(): readonly string[] {
-  const preferred =
-    Platform.OS === 'ios' ? (Settings.get('AppleLanguages') as string[] | undefined) : undefined;
+  const preferred = Platform.OS === 'ios' ? Settings.get<string[]>('AppleLanguages') : undefined;
   return preferred ?? [Intl.DateTimeFormat().resolvedOptions().locale];
 }
 

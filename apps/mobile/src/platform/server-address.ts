@@ -1,4 +1,4 @@
 import addresses from '../../server.json';
 
 /** The simulator reaches the trial on the Mac that runs it. */
-export const serverAddress: string = __DEV__ ? addresses.debug : addresses.release;
+export const serverAddress = __DEV__ ? addresses.debug : addresses.release;

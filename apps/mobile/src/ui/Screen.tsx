@@ -1,5 +1,5 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { size, space } from '@vigie/tokens';
 import { useContext, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
@@ -26,7 +26,7 @@ export function Screen({ children, pinned, footer, onRefresh, list, ...header }:
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
-  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const inTabs = useContext(TabBarLayoutContext) !== undefined;
   const bottom = Math.max(inTabs ? 0 : insets.bottom, space.l);
   const [refreshing, setRefreshing] = useState(false);
 

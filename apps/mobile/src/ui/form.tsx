@@ -37,17 +37,17 @@ export function useDraftForm<Typed extends FieldValues, Values>(
   schema: GenericSchema<Typed, Values>,
 ): UseFormReturn<Typed, unknown, Values> & { discardDraft: () => void } {
   const form = useTypedForm(schema, draft.value as DefaultValues<Typed>);
-  const { watch } = form;
+  const { watch, getValues } = form;
   useEffect(() => {
-    const { unsubscribe } = watch((values, { name }) => {
+    const { unsubscribe } = watch((_, { name }) => {
       try {
-        if (name) draft.set({ ...values } as Typed);
+        if (name) draft.set(getValues());
       } catch {
         // With no room for the draft the text is still in the form, and sending it says what is wrong.
       }
     });
     return unsubscribe;
-  }, [watch, draft]);
+  }, [watch, getValues, draft]);
   return { ...form, discardDraft: () => draft.clear() };
 }
 

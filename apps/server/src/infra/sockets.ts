@@ -1,6 +1,7 @@
+import type { WebSocket } from '@fastify/websocket';
 import { SOCKET_UNAUTHENTICATED, SocketHello, type ServerEvent } from '@vigie/api';
 import * as v from 'valibot';
-import type { RawData, WebSocket } from 'ws';
+import type { RawData } from 'ws';
 import type { Broadcast } from './broadcast';
 import type { Context } from './context';
 

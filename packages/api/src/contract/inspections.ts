@@ -6,7 +6,7 @@ import { Id, Instant, Integer } from './primitives';
 
 const Code = v.pipe(v.string(), v.regex(/^[a-z0-9_.]{1,64}$/));
 
-export const Answer = v.object({
+const Answer = v.object({
   code: Code,
   result: v.picklist(CHECK_RESULTS),
   findings: v.pipe(v.array(Code), v.maxLength(10)),

@@ -26,7 +26,7 @@ export function optionalField<Value>(field: Field<Value>): Field<Value | null> {
 export function chosen<Value>(
   schema: v.GenericSchema<Value>,
 ): v.GenericSchema<Value | null, Value> {
-  return v.nonNullable(v.nullable(schema), 'required') as v.GenericSchema<Value | null, Value>;
+  return v.nonNullable(v.nullable(schema), 'required');
 }
 
 const { askingCents, negotiatedCents, rateBp, ...sameWhenTyped } = valueFields;

@@ -105,7 +105,7 @@ export const inspection = defineMessages({
     onlyMissing: 'Show the points that are left',
     showAll: 'Show all points',
     next: 'Next point',
-    finish: 'Review and submit',
+    finish: 'Submit',
     missing_one: '{{count}} point needs an answer before you can submit.',
     missing_other: '{{count}} points need an answer before you can submit.',
     needsAnswer: 'Answer missing',

@@ -1,4 +1,4 @@
-import { chosen, ROLES, type Role } from '@vigie/domain';
+import { ROLES, type Role } from '@vigie/domain';
 import { useState, type ReactNode } from 'react';
 import { useAccount, useCommand, useDevice } from '../../data';
 import { Button, Choice, ErrorNotice, Rows, Screen, Stack, useWords } from '../../ui';

@@ -4,6 +4,7 @@ import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { listContent, ListGap } from '../../ui';
+import { bringIntoView } from './bring-into-view';
 import { PointCard } from './PointCard';
 import { useWorkbench } from './workbench';
 
@@ -15,14 +16,24 @@ export const PointList = observer(function PointList(): ReactNode {
 
   useEffect(() => {
     if (!loaded) return undefined;
-    const show = (): void => {
-      const index = points.findIndex(({ code }) => code === cursor.code);
-      // Unanimated, the list stops short of a far row whose height it has only estimated.
-      if (index >= 0)
-        void list.current?.scrollToIndex({ index, animated: true, viewPosition: 0.5 });
+    // One scroll at a time: two at once fight over the list's estimates.
+    let scrolling = Promise.resolve();
+    let stopped = false;
+    const wantedIndex = (): number =>
+      stopped ? -1 : points.findIndex(({ code }) => code === cursor.code);
+    const stopWatching = reaction(
+      () => cursor.target,
+      () => {
+        scrolling = scrolling.then(() =>
+          list.current ? bringIntoView(list.current, wantedIndex) : undefined,
+        );
+      },
+      { fireImmediately: true },
+    );
+    return () => {
+      stopped = true;
+      stopWatching();
     };
-    show();
-    return reaction(() => cursor.target, show);
   }, [cursor, points, loaded]);
 
   return (

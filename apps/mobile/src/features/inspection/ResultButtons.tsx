@@ -47,7 +47,8 @@ export function ResultButtons({ label, result, disabled, onChoose }: Props): Rea
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    flexBasis: 52,
+    minWidth: 56,
+    paddingHorizontal: space.xs,
     minHeight: 58,
     gap: 2,
     paddingVertical: space.xs,

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { TEST_CARDS, type TestCard } from '@vigie/api';
-import { chosen } from '@vigie/domain';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useState, type ReactNode } from 'react';

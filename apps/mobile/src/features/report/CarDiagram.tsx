@@ -28,18 +28,10 @@ export function CarDiagram({ findings }: { findings: readonly NumberedLine[] }):
           />
         ))}
         {placePins(findings).map(({ x, y, number, result }) => (
-          <G key={number}>
-            <Circle
-              cx={x}
-              cy={y}
-              r={pinRadius}
-              fill={colors[result]}
-              stroke={colors.surface}
-              strokeWidth={2}
-            />
+          <G key={number} transform={`translate(${x} ${y})`}>
+            <Circle r={pinRadius} fill={colors[result]} stroke={colors.surface} strokeWidth={2} />
             <SvgText
-              x={x}
-              y={y + 4.2}
+              dy={4.2}
               fontFamily={fontFamily}
               fontSize={12}
               fontWeight="700"

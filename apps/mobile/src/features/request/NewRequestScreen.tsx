@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Place } from '@vigie/api';
-import { chosen } from '@vigie/domain';
 import { useEffect, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { requestSchema, useAccount, useDeviceWrite, useNow } from '../../data';

@@ -1,5 +1,4 @@
 import type { Place, Slot } from '@vigie/api';
-import { chosen } from '@vigie/domain';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Card, Chip, Field, Inline, Notice, useWords } from '../../ui';

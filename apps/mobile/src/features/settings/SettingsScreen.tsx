@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { chosen, LANGUAGES, type Language } from '@vigie/domain';
+import { LANGUAGES, type Language } from '@vigie/domain';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Percent from 'lucide-react-native/icons/percent';

@@ -24,8 +24,9 @@ export async function createApp(
   const unserved = endpoints.find(([, endpoint]) => !routes.some((r) => r.endpoint === endpoint));
   if (unserved) throw new Error(`No module serves ${unserved[0]}`);
 
+  const loggerInstance: FastifyBaseLogger = ctx.log;
   const app = fastify({
-    loggerInstance: ctx.log as FastifyBaseLogger,
+    loggerInstance,
     // Fastify's own lines carry the address and the query, which is what someone typed.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.jsonBytes,
@@ -37,6 +38,12 @@ export async function createApp(
       { method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) },
       'request',
     );
+  });
+
+  app.addHook('preClose', () => {
+    // A browser opens connections ahead of need, and those would hold up a stop for a minute.
+    setTimeout(() => app.server.closeAllConnections(), trial ? 500 : 10_000).unref();
+    return Promise.resolve();
   });
 
   if (trial) {
