@@ -5,6 +5,7 @@ export default defineConfig({
     projects: [
       { test: { name: 'packages', include: ['packages/*/src/**/*.test.ts'] } },
       'apps/server/vitest.config.ts',
+      'e2e/sync/vitest.config.ts',
     ],
   },
 });

@@ -4,6 +4,7 @@ import { launchOptions } from './support/chromium';
 export default defineConfig({
   globalSetup: './support/global-setup.ts',
   outputDir: '../test-results',
+  testMatch: '**/*.spec.ts',
   testIgnore: 'screenshots/**',
   fullyParallel: true,
   forbidOnly: true,

@@ -1,4 +1,4 @@
-// Runs the server's tests on a PostgreSQL of their own, which is gone afterwards.
+// Runs Vitest, with the arguments given, on a PostgreSQL of its own, which is gone afterwards.
 import { execFileSync, spawnSync } from 'node:child_process';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -34,7 +34,7 @@ run('pg_ctl', 'start', '-l', 'log', '-o', `-h '' -k ${folder} -c fsync=off -c ma
 process.on('SIGINT', () => undefined);
 try {
   const TEST_DATABASE_URL = `postgres://vigie@localhost/postgres?host=${folder}`;
-  const tests = spawnSync('vitest', ['run', '--project', 'server', ...process.argv.slice(2)], {
+  const tests = spawnSync('vitest', ['run', ...process.argv.slice(2)], {
     stdio: 'inherit',
     env: { ...process.env, TEST_DATABASE_URL },
   });

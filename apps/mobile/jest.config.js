@@ -1,5 +1,5 @@
 const ES_MODULES =
-  '@?react-native[^/]*|@react-navigation|@shopify|lucide-react-native|uuid|mobx[^/]*|@tanstack|standard-navigation';
+  '@?react-native[^/]*|@react-navigation|@shopify|lucide-react-native|uuid|@dr.pogodin|mobx[^/]*|@tanstack|standard-navigation';
 
 module.exports = {
   preset: '@react-native/jest-preset',

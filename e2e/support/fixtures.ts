@@ -32,6 +32,18 @@ export const test = base.extend({
     expect(crashes).toEqual([]);
   },
 
+  /** Opens the app in a browser that shares nothing with the others. */
+  newDevice: async ({ browser, trial }, use) => {
+    const pages = [];
+    await use(async () => {
+      const page = await browser.newPage();
+      pages.push(page);
+      await page.goto(trial.url);
+      return new Person(page);
+    });
+    await Promise.all(pages.map((page) => page.close()));
+  },
+
   /** The sample buyer, on their home screen. */
   buyer: async ({ newTab }, use) => use(await (await newTab()).becomes('Élise M.')),
 

@@ -69,6 +69,9 @@ export class Person {
   }
 
   async answers(label, result) {
-    await this.point(label).getByRole('radio', { name: result }).click();
+    const button = this.point(label).getByRole('radio', { name: result });
+    // The list hands rows to other points as it scrolls, so one is tapped only once it is in sight.
+    await expect(button).toBeInViewport();
+    await button.click();
   }
 }

@@ -36,6 +36,28 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+jest.mock('react-native-document-scanner-plugin', () => ({ scanDocument: jest.fn() }));
+jest.mock('@react-native-documents/viewer', () => ({ viewDocument: jest.fn() }));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  get DocumentDirectoryPath() {
+    return globalThis.disk.documents;
+  },
+  CachesDirectoryPath: '/caches',
+  downloadFile: jest.fn(),
+  mkdir: async () => undefined,
+  exists: async (path) => globalThis.disk.files.has(path),
+  unlink: async (path) => globalThis.disk.files.delete(path),
+  moveFile: async (from, to) => {
+    if (globalThis.disk.full || !globalThis.disk.files.delete(from)) throw new Error('Cannot move');
+    globalThis.disk.files.add(to);
+  },
+}));
+
 // Jest lays nothing out, so the list is told that its window is a phone's.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const sized = (height) => () => ({ x: 0, y: 0, width: 393, height });

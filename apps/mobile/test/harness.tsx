@@ -9,7 +9,7 @@ configure({ asyncUtilTimeout: 30_000 });
 beforeEach(() => {
   jest.useFakeTimers();
   Object.assign(globalThis, {
-    disk: { stores: {}, full: false },
+    disk: { stores: {}, files: new Set(), documents: '/install-1', full: false },
     keychain: new Map(),
     requests: [],
     server: {},

@@ -5,6 +5,7 @@ import type { Context } from './infra/context';
 import { createContext } from './infra/create-context';
 import type { Engine } from './infra/database/engine';
 import { claimDatabase, migrate } from './infra/database/migrate';
+import type { FileStore } from './infra/file-store';
 import { createApp } from './infra/http/create-app';
 import { forgetOldKeys } from './infra/http/idempotency';
 import type { Module, Route } from './infra/http/route';
@@ -15,10 +16,12 @@ import { Sockets } from './infra/sockets';
 import { accounts } from './modules/accounts';
 import { bookings } from './modules/bookings';
 import { cards } from './modules/cards';
+import { files } from './modules/files';
 import { inspections } from './modules/inspections';
 import { notifications } from './modules/notifications';
 import { payments } from './modules/payments';
 import { places } from './modules/places';
+import { reports } from './modules/reports';
 import { reviews } from './modules/reviews';
 import { service } from './modules/service';
 import { specialists } from './modules/specialists';
@@ -27,10 +30,12 @@ const MODULES: readonly Module[] = [
   accounts,
   bookings,
   cards,
+  files,
   inspections,
   notifications,
   payments,
   places,
+  reports,
   reviews,
   service,
   specialists,
@@ -41,6 +46,7 @@ export interface ServerParts {
   clock: Clock;
   log: Logger;
   settings: Settings;
+  files: FileStore;
   paymentProvider: PaymentProvider;
 }
 

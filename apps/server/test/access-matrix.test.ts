@@ -31,11 +31,16 @@ const INPUT = {
   opinion: 'favourable',
   summary: SUMMARY,
   answers: [],
+  pictureIds: [],
+  pictureId: randomUUID(),
+  code: 'admin.vin',
+  kind: 'photo',
+  language: 'fr',
 };
 
 async function refusalFor(endpoint, input, token) {
-  const { method, url, data } = toRequest(endpoint, input);
-  const response = await fetch(vigie.url + url, {
+  const { method, url, data, params } = toRequest(endpoint, input);
+  const response = await fetch(`${vigie.url}${url}?${new URLSearchParams(params)}`, {
     method,
     body: data && JSON.stringify(data),
     headers: {

@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { createClient, SOCKET_PATH } from '@vigie/api';
 import { HOUR_MS } from '@vigie/domain';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import WebSocket from 'ws';
 import { AdjustableClock } from '../src/infra/clock';
+import { diskStore } from '../src/infra/file-store';
 import { createLog } from '../src/infra/log';
 import { localProvider } from '../src/infra/payment-provider/local-provider';
 import { readEnvironment, settingsFrom, TrialEnvironment } from '../src/infra/settings';
@@ -47,17 +51,28 @@ export function useServer(environment = {}) {
 
   beforeAll(async () => {
     const log = createLog('info', { write: (line) => logs.push(line) });
+    vigie.folder = await mkdtemp(join(tmpdir(), 'vigie-files-'));
     const engine = await newEngine(log);
     const settings = settingsFrom(
       readEnvironment(TrialEnvironment, { RATE_LIMIT_FACTOR: '100', ...environment }),
       { trial: false, https: false, tokenSecret: randomUUID() },
     );
     const paymentProvider = localProvider(engine.db, clock);
-    const server = await createServer({ engine, clock, log, settings, paymentProvider });
+    const server = await createServer({
+      engine,
+      files: diskStore(vigie.folder),
+      clock,
+      log,
+      settings,
+      paymentProvider,
+    });
     const url = `http://127.0.0.1:${await server.listen({ host: '127.0.0.1', port: 0 })}`;
     Object.assign(vigie, { server, url, ctx: server.ctx, db: engine.db, anyone: clientFor(url) });
   });
   beforeEach(() => clock.set(WEDNESDAY_MORNING));
-  afterAll(() => vigie.server.stop());
+  afterAll(async () => {
+    await vigie.server.stop();
+    await rm(vigie.folder, { recursive: true });
+  });
   return vigie;
 }

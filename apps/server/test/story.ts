@@ -45,7 +45,13 @@ const STEPS = {
   accepted: ({ specialist, one }) => specialist.acceptBooking(one),
   started: ({ specialist, one }) => specialist.startInspection(one),
   reported: ({ specialist, one }, { opinion = 'favourable' }) =>
-    specialist.submitReport({ ...one, opinion, summary: SUMMARY, answers: allOk() }),
+    specialist.submitReport({
+      ...one,
+      opinion,
+      summary: SUMMARY,
+      answers: allOk(),
+      pictureIds: [],
+    }),
   priced: ({ specialist, one }, { negotiatedCents = 9200_00 }) =>
     specialist.enterPrice({ ...one, negotiatedCents, outcomeNote: '' }),
 };

@@ -3,9 +3,10 @@ import * as v from 'valibot';
 import { contract, type Contract } from './contract';
 import {
   API_PREFIX,
-  hasBody,
+  hasJsonBody,
   IDEMPOTENCY_HEADER,
   pathKeys,
+  UPLOAD_TYPE,
   type Endpoint,
   type OutputOf,
   type RequestOf,
@@ -27,10 +28,13 @@ export interface CallOptions {
   /** Give the same key when repeating a command whose outcome is unknown. */
   idempotencyKey?: string;
   signal?: GenericAbortSignal;
+  /** For an upload: whatever the platform's HTTP layer sends as bytes, such as a `Blob`. */
+  file?: unknown;
+  onProgress?: (share: number) => void;
 }
 
 export type Client = {
-  [Name in keyof Contract]: (
+  [Name in keyof Contract as Contract[Name] extends { download: true } ? never : Name]: (
     input: RequestOf<Contract[Name]>,
     options?: CallOptions,
   ) => Promise<OutputOf<Contract[Name]>>;
@@ -39,6 +43,8 @@ export type Client = {
 type Input = Record<string, unknown>;
 
 const TIMEOUT_MS = 20_000;
+/** A photo of a megabyte, on one bar of signal. */
+const UPLOAD_TIMEOUT_MS = 180_000;
 
 /** Spreads an input over the path, the query and the body, as its endpoint declares. */
 export function toRequest(target: Endpoint, input: Input): AxiosRequestConfig {
@@ -50,7 +56,16 @@ export function toRequest(target: Endpoint, input: Input): AxiosRequestConfig {
   return {
     method: target.method,
     url: API_PREFIX + path,
-    ...(hasBody(target) ? { data: rest } : { params: rest }),
+    ...(hasJsonBody(target) ? { data: rest } : { params: rest }),
+  };
+}
+
+function withFile({ file, onProgress }: CallOptions): AxiosRequestConfig {
+  return {
+    data: file,
+    transformRequest: (data: unknown) => data,
+    timeout: UPLOAD_TIMEOUT_MS,
+    onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
   };
 }
 
@@ -79,10 +94,16 @@ export function createClient(options: ClientOptions): Client {
     async function send(token: string | null): Promise<unknown> {
       const headers = {
         ...(token && { authorization: `Bearer ${token}` }),
+        ...(target.upload && { 'content-type': UPLOAD_TYPE }),
         ...(key && { [IDEMPOTENCY_HEADER]: key }),
       };
       const response = await http
-        .request<unknown>({ ...toRequest(target, input), headers, signal: given.signal })
+        .request<unknown>({
+          ...toRequest(target, input),
+          ...(target.upload && withFile(given)),
+          headers,
+          signal: given.signal,
+        })
         .catch(() => Promise.reject(new ApiError('unreachable')));
       return readAnswer(target, response.status, response.data);
     }

@@ -24,6 +24,10 @@ export interface Endpoint {
   output: v.GenericSchema;
   /** Needs an `Idempotency-Key`: sent again with the same key, it has one effect and one answer. */
   idempotent?: true;
+  /** The body is a file's bytes, so the input travels in the query. */
+  upload?: true;
+  /** The answer is a file's bytes. Such an address is given out whole, and has no client call. */
+  download?: true;
   /** Exists in the trial alone. */
   trialOnly?: true;
 }
@@ -34,6 +38,7 @@ export type OutputOf<E extends Endpoint> = v.InferOutput<E['output']>;
 
 export const API_PREFIX = '/api/v1';
 export const IDEMPOTENCY_HEADER = 'idempotency-key';
+export const UPLOAD_TYPE = 'application/octet-stream';
 
 export function endpoint<const E extends Endpoint>(definition: E): E {
   return definition;
@@ -43,6 +48,6 @@ export function pathKeys({ path }: Endpoint): string[] {
   return (path.match(/:\w+/g) ?? []).map((segment) => segment.slice(1));
 }
 
-export function hasBody({ method }: Endpoint): boolean {
-  return method !== 'GET' && method !== 'DELETE';
+export function hasJsonBody({ method, upload }: Endpoint): boolean {
+  return !upload && method !== 'GET' && method !== 'DELETE';
 }

@@ -41,6 +41,16 @@ export const ERROR_STATUS = {
 
   checklist_incomplete: 422,
   answers_conflict: 409,
+  pictures_missing: 409,
+
+  file_too_large: 413,
+  too_many_pixels: 413,
+  not_a_picture: 415,
+  heic_picture: 415,
+  too_many_photos_here: 409,
+  too_many_photos: 409,
+  too_many_scans: 409,
+  storage_full: 507,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

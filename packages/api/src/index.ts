@@ -5,6 +5,7 @@ export * from './contract/booking';
 export { AnswerChange, Report, Revision, SavedAnswer } from './contract/inspections';
 export { Notification, NOTIFICATION_KINDS, type NotificationKind } from './contract/notifications';
 export { Card, TEST_CARDS, type TestCard } from './contract/payments';
+export { Picture } from './contract/pictures';
 export { Place } from './contract/places';
 export { SamplePerson, Service } from './contract/service';
 export {

@@ -21,5 +21,10 @@ export function errorMessage(
     price: format.money(negotiatedCents),
     unanswered: LIMITS.unansweredBookings,
     open: LIMITS.openBookings,
+    megabytes: LIMITS.fileBytes / 2 ** 20,
+    megapixels: LIMITS.filePixels / 1e6,
+    photosHere: LIMITS.photosPerCheckpoint,
+    photos: LIMITS.photosPerReport,
+    scans: LIMITS.scannedPages,
   });
 }

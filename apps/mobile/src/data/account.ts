@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { Client, ServerEvent, User } from '@vigie/api';
 import type { Credentials } from '../platform/credentials';
+import { pictureFiles } from '../platform/picture-files';
 import type { Storage } from '../platform/storage-types';
 import { bookingKeys, refetch, refetchBooking, showBooking } from './booking-cache';
 import { Fieldwork } from './outbox/fieldwork';
@@ -42,9 +43,12 @@ export class Account {
     });
     this.api = this.tokens.api;
     this.realtime = new Realtime(this.tokens, (event) => this.onEvent(event));
-    this.fieldwork = new Fieldwork(storage, this.api, (booking) =>
-      showBooking(this.queryClient, booking),
-    );
+    this.fieldwork = new Fieldwork({
+      storage,
+      api: this.api,
+      files: pictureFiles,
+      onBooking: (booking) => showBooking(this.queryClient, booking),
+    });
     this.requestDraft = new RequestDraft(storage);
     this.queryClient.setQueryDefaults(bookingKeys.each, keptOffline);
   }

@@ -59,7 +59,11 @@ export function useMove<Input>(send: Send<Input, Booking>): Command<Input, Booki
 }
 
 /** For a write to the device, which fails when there is no room left. Answers whether it was kept. */
-export function useDeviceWrite(): { write: (change: () => void) => boolean; error: Error | null } {
+export function useDeviceWrite(): {
+  write: (change: () => void) => boolean;
+  error: Error | null;
+  report: (error: Error | null) => void;
+} {
   const [error, setError] = useState<Error | null>(null);
   const [write] = useState(() => (change: () => void) => {
     try {
@@ -71,5 +75,5 @@ export function useDeviceWrite(): { write: (change: () => void) => boolean; erro
       return false;
     }
   });
-  return { write, error };
+  return { write, error, report: setError };
 }

@@ -20,3 +20,4 @@ export { publicApi } from './tokens';
 export { RESULT_TONES, tallyOf } from './results';
 export { dealLines, dealOf, stageOf, toneOf, type Stage } from './stage';
 export { useDraft } from './drafts';
+export type { JobPicture } from './outbox/pictures';

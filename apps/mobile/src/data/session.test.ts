@@ -38,7 +38,7 @@ describe('a session', () => {
     const session = await signedIn(KARIM);
     server['POST /auth/refresh'] = answer;
     server[`PUT /bookings/${BOOKING_ID}/answers`] = () => refusal('unauthenticated');
-    session.account.fieldwork.answer(BOOKING_ID, ANSWER);
+    session.account.fieldwork.answers.give(BOOKING_ID, ANSWER);
     await session.account.fieldwork.outbox.flush();
     expect(sent('POST /auth/refresh')).toHaveLength(1);
     expect(session.account.fieldwork.outbox.waiting()).toHaveLength(1);
@@ -46,7 +46,7 @@ describe('a session', () => {
 
   it('ends on a definite refusal, and leaves unsent work to that account alone', async () => {
     const session = await signedIn(KARIM);
-    session.account.fieldwork.answer(BOOKING_ID, ANSWER);
+    session.account.fieldwork.answers.give(BOOKING_ID, ANSWER);
     server['POST /auth/refresh'] = () => refusal('session_expired');
     await expect(session.account.api.getMe({})).rejects.toThrow();
     expect([session.account, session.expired, keychain.has('session')]).toEqual([
@@ -61,7 +61,7 @@ describe('a session', () => {
     expect([session.account.fieldwork.outbox.entries(), requests]).toEqual([[], []]);
 
     await session.signIn(sessionOf(KARIM));
-    expect(session.account.fieldwork.answerTo(BOOKING_ID, ANSWER.code)).toMatchObject(ANSWER);
+    expect(session.account.fieldwork.answers.to(BOOKING_ID, ANSWER.code)).toMatchObject(ANSWER);
   });
 
   it('comes back after a restart with no network, but not after a reinstall', async () => {

@@ -1,4 +1,4 @@
-import { observable, runInAction } from 'mobx';
+import { compareStructural, observable, runInAction } from 'mobx';
 import type { Storage } from '../platform/storage-types';
 import { readJson } from './stored';
 
@@ -13,19 +13,16 @@ export class StoredMap<Value> {
     private readonly storage: Storage,
     private readonly prefix: string,
   ) {
-    this.reloadAll();
+    for (const key of storage.keys()) this.reload(key);
   }
 
   get(id: string): Value | undefined {
     return this.entries.get(id);
   }
 
-  values(): Value[] {
-    return [...this.entries.values()];
-  }
-
-  ids(): string[] {
-    return [...this.entries.keys()];
+  /** Of the entries whose id starts so. */
+  values(start = ''): Value[] {
+    return this.under(start).map(([, value]) => value);
   }
 
   set(id: string, value: Value): void {
@@ -43,16 +40,31 @@ export class StoredMap<Value> {
     if (!key.startsWith(this.prefix)) return;
     const id = key.slice(this.prefix.length);
     const value = readJson(this.storage, key) as Value | undefined;
-    if (JSON.stringify(value) === JSON.stringify(this.entries.get(id))) return;
+    if (compareStructural(value, this.entries.get(id))) return;
     runInAction(() =>
       value === undefined ? this.entries.delete(id) : this.entries.set(id, value),
     );
   }
 
-  reloadAll(): void {
+  clear(start: string): void {
+    runInAction(() => this.under(start).forEach(([id]) => this.delete(id)));
+  }
+
+  /** Replaces the entries whose id starts so, except any that changed while the new ones were loading. */
+  async refresh(start: string, load: () => Promise<(readonly [string, Value])[]>): Promise<void> {
+    const before = new Map(this.under(start));
+    const loaded = new Map(await load());
     runInAction(() => {
-      const known = this.ids().map((id) => this.prefix + id);
-      for (const key of new Set([...known, ...this.storage.keys()])) this.reload(key);
+      for (const id of new Set([...before.keys(), ...loaded.keys()])) {
+        const [known, value] = [this.get(id), loaded.get(id)];
+        if (known !== before.get(id) || compareStructural(known, value)) continue;
+        if (value === undefined) this.delete(id);
+        else this.set(id, value);
+      }
     });
+  }
+
+  private under(start: string): [string, Value][] {
+    return [...this.entries].filter(([id]) => id.startsWith(start));
   }
 }

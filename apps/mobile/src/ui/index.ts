@@ -24,3 +24,5 @@ export { fontFamily, useColors, type Icon } from './theme';
 export { Touchable } from './Touchable';
 export { dotted, useWords } from './words';
 export { GLYPHS } from './glyphs';
+export { PictureViewer } from './PictureViewer';
+export { Thumbnail } from './Thumbnail';

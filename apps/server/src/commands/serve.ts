@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { systemClock } from '../infra/clock';
 import { openPostgres } from '../infra/database/postgres';
+import { diskStore } from '../infra/file-store';
 import { createLog } from '../infra/log';
 import { localProvider } from '../infra/payment-provider/local-provider';
 import { readEnvironment, ServiceEnvironment, settingsFrom } from '../infra/settings';
@@ -20,6 +21,7 @@ export async function serve(variables: NodeJS.ProcessEnv): Promise<() => Promise
     engine,
     log,
     clock: systemClock,
+    files: diskStore(environment.FILES_DIR),
     paymentProvider: localProvider(engine.db, systemClock),
     settings: settingsFrom(environment, {
       trial: false,

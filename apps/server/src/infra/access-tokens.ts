@@ -9,6 +9,9 @@ export const ACCESS_TOKEN_SECONDS = 15 * 60;
 export interface Caller {
   id: string;
   role: Role | null;
+}
+
+export interface SignedIn extends Caller {
   sessionId: string;
 }
 
@@ -32,7 +35,7 @@ export class AccessTokens {
     this.key = createSecretKey(secret, 'utf8');
   }
 
-  issue(authUid: string, caller: Caller): Promise<string> {
+  issue(authUid: string, caller: SignedIn): Promise<string> {
     return new SignJWT({ uid: caller.id, role: caller.role, sid: caller.sessionId })
       .setProtectedHeader({ alg: 'HS256' })
       .setSubject(authUid)
@@ -40,7 +43,7 @@ export class AccessTokens {
       .sign(this.key);
   }
 
-  async verify(token: string): Promise<(Caller & { expiresAt: Date }) | null> {
+  async verify(token: string): Promise<(SignedIn & { expiresAt: Date }) | null> {
     const options = { algorithms: ['HS256'], currentDate: this.clock.now() };
     const verified = await jwtVerify<Claims>(token, this.key, options).catch(() => null);
     if (!verified || this.revoked.has(verified.payload.sid)) return null;

@@ -1,11 +1,9 @@
-import type { Logger } from 'pino';
 import { AccessTokens } from './access-tokens';
 import { broadcast } from './broadcast';
-import type { Context, Scope } from './context';
+import type { Context } from './context';
 import type { JobQueue } from './jobs';
-import type { PaymentProvider } from './payment-provider/provider';
 
-type Parts = Scope & { log: Logger; paymentProvider: PaymentProvider };
+type Parts = Omit<Context, 'tokens' | 'transaction'>;
 
 export function createContext(parts: Parts, queue: JobQueue): Context {
   const { clock, settings } = parts;

@@ -38,6 +38,7 @@ export const ServiceEnvironment = v.object(
   {
     ...common,
     HOST: v.optional(v.string(), '127.0.0.1'),
+    FILES_DIR: v.optional(v.string(), '.files'),
     DATABASE_URL: v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://')),
     PUBLIC_URL: v.pipe(
       v.string(),

@@ -11,6 +11,7 @@ import { searchPlaces } from '../modules/places';
 import { getOwnProfile, listSlots } from '../modules/specialists';
 import type { Server } from '../server';
 import { sampleAnswers, SUMMARIES, type SampleCar } from './sample-cars';
+import { addSamplePictures } from './sample-pictures';
 
 /** How many checkpoints the inspection in progress has left. */
 const LEFT_TO_ANSWER = 4;
@@ -46,6 +47,7 @@ export async function playBooking(cast: Cast, car: SampleCar, today: Date): Prom
   clock.set(earliest(new Date(booking.slot.start), after(today, -40 * MINUTE_MS)));
   await later(4, (tx) => plainMove('start', 'specialist')(tx, specialist, one));
   const answers = sampleAnswers(car);
+  const pictureIds = await addSamplePictures(server.ctx, specialist, booking.id);
   if (stage === 'inspecting') {
     await saveAnswers(server.ctx, specialist, {
       ...one,
@@ -53,7 +55,7 @@ export async function playBooking(cast: Cast, car: SampleCar, today: Date): Prom
     });
     return;
   }
-  const report = { ...one, opinion, summary: SUMMARIES[opinion], answers };
+  const report = { ...one, opinion, summary: SUMMARIES[opinion], answers, pictureIds };
   await later(98, (tx) => submitReport(tx, specialist, report));
   if (stage === 'reported') return;
 

@@ -26,8 +26,8 @@ export async function prepareTrial(server: Server, clock: AdjustableClock): Prom
     phone: '+33639989999',
     billingAddress: { street: '2 rue de l’Exemple', postcode: '59000', city: 'Lille' },
   });
-  const buyer = { id: buyerId, role: 'buyer', sessionId: '' } as const;
-  const specialist = { id: specialistId, role: 'specialist', sessionId: '' } as const;
+  const buyer = { id: buyerId, role: 'buyer' } as const;
+  const specialist = { id: specialistId, role: 'specialist' } as const;
   await saveCard(ctx, buyer, { token: 'test_success' });
 
   const today = clock.now();

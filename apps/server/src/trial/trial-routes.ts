@@ -40,7 +40,7 @@ export function trialRoutes(server: Server, clock: AdjustableClock): Route[] {
   return [
     route(contract.listSamplePeople, listSamplePeople),
 
-    route(contract.signInAsSample, async (ctx, _caller, { userId, client }, cookies) => {
+    route(contract.signInAsSample, async (ctx, _caller, { userId, client }, { cookies }) => {
       // Sample people are those without a way to sign in; a newcomer's own account keeps its password.
       const user = await ctx.db
         .selectFrom('users')

@@ -3,6 +3,7 @@ import { bookings } from './bookings';
 import { inspections } from './inspections';
 import { notifications } from './notifications';
 import { payments } from './payments';
+import { pictures } from './pictures';
 import { places } from './places';
 import { service } from './service';
 import { specialists } from './specialists';
@@ -14,6 +15,7 @@ export const contract = {
   ...inspections,
   ...notifications,
   ...payments,
+  ...pictures,
   ...places,
   ...service,
   ...specialists,

@@ -1,10 +1,16 @@
-import { CHECK_RESULTS, CHECKPOINT_COUNT, OPINIONS, valueFields } from '@vigie/domain';
+import {
+  CHECK_RESULTS,
+  CHECKPOINT_COUNT,
+  LANGUAGES,
+  LIMITS,
+  OPINIONS,
+  valueFields,
+} from '@vigie/domain';
 import * as v from 'valibot';
 import { endpoint } from '../endpoint';
 import { aMove, OneBooking } from './bookings';
-import { Id, Instant, Integer } from './primitives';
-
-const Code = v.pipe(v.string(), v.regex(/^[a-z0-9_.]{1,64}$/));
+import { Picture } from './pictures';
+import { Code, Id, Instant, Integer } from './primitives';
 
 const Answer = v.object({
   code: Code,
@@ -41,6 +47,7 @@ export const Report = v.object({
   submittedAt: Instant,
   /** In the checklist's order. */
   answers: v.array(Answer),
+  pictures: v.array(Picture),
 });
 export type Report = v.InferOutput<typeof Report>;
 
@@ -83,6 +90,8 @@ export const inspections = {
       opinion: v.picklist(OPINIONS),
       summary: valueFields.summary,
       answers: AnswerChanges,
+      /** The report is refused unless each of these has arrived. */
+      pictureIds: v.pipe(v.array(Id), v.maxLength(LIMITS.photosPerReport + LIMITS.scannedPages)),
     }),
   }),
   getReport: endpoint({
@@ -92,5 +101,18 @@ export const inspections = {
     access: 'bookingParty',
     input: OneBooking,
     output: Report,
+  }),
+  getReportPdf: endpoint({
+    method: 'POST',
+    path: '/bookings/:bookingId/report/pdf',
+    summary: 'Have the report made into a PDF; ask again until there is a link',
+    access: 'bookingParty',
+    input: v.object({
+      bookingId: Id,
+      language: v.picklist(LANGUAGES),
+      /** The car's papers show the seller's name and address. */
+      withPapers: v.optional(v.boolean(), false),
+    }),
+    output: v.object({ url: v.nullable(v.string()) }),
   }),
 };

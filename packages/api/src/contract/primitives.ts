@@ -12,6 +12,9 @@ export const Instant = v.pipe(
 
 export const Integer = v.pipe(v.number(), v.safeInteger());
 
+/** Of a checkpoint or a finding. */
+export const Code = v.pipe(v.string(), v.regex(/^[a-z0-9_.]{1,64}$/));
+
 export const Nothing = v.object({});
 
 /** An answer that a captive portal or a proxy would not give by accident. */

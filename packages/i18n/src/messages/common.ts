@@ -19,6 +19,11 @@ export const common = defineMessages({
     noMoneyMoves: 'Paiements de test : aucun argent ne circule.',
     crashed: 'Cet écran s’est arrêté',
     crashedText: 'Ce qui était enregistré l’est toujours.',
+    picture: 'Photo {{index}} sur {{total}} : {{caption}}',
+    previous: 'Précédente',
+    next: 'Suivante',
+    zoomIn: 'Agrandir',
+    zoomOut: 'Réduire',
   },
   en: {
     back: 'Back',
@@ -38,5 +43,10 @@ export const common = defineMessages({
     noMoneyMoves: 'Test payments: no money moves.',
     crashed: 'This screen has stopped',
     crashedText: 'Whatever was saved is still there.',
+    picture: 'Picture {{index}} of {{total}}: {{caption}}',
+    previous: 'Previous',
+    next: 'Next',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
   },
 });

@@ -45,6 +45,18 @@ export const errors = defineMessages({
     checklist_incomplete: 'Il manque des réponses dans la liste des points.',
     answers_conflict:
       'Un autre appareil a répondu autrement à certains points. Tranchez, puis renvoyez.',
+    pictures_missing: 'Des photos ne sont pas arrivées. Vérifiez-les, puis renvoyez le rapport.',
+    file_too_large: 'Cette image dépasse {{megabytes}} Mo.',
+    too_many_pixels: 'Cette image dépasse {{megapixels}} mégapixels.',
+    not_a_picture: 'Ce fichier n’est pas une image lisible. Reprenez la photo.',
+    heic_picture: 'Cette photo est au format HEIC. Enregistrez-la en JPEG, puis ajoutez-la.',
+    too_many_photos_here: '{{photosHere}} photos au plus par point. Retirez-en une d’abord.',
+    too_many_photos: '{{photos}} photos au plus par rapport. Retirez-en une d’abord.',
+    too_many_scans: '{{scans}} pages numérisées au plus par rapport. Retirez-en une d’abord.',
+    storage_full:
+      'Nos serveurs manquent de place. Vos photos restent sur cet appareil et partiront plus tard.',
+    camera_failed:
+      'L’appareil photo n’a pas répondu. Réessayez, ou choisissez dans la photothèque.',
   },
   en: {
     offline: 'You are offline. Try again when you have a connection.',
@@ -90,5 +102,16 @@ export const errors = defineMessages({
     checklist_incomplete: 'Some checkpoints have no answer.',
     answers_conflict:
       'Another device answered some points differently. Settle them, then submit again.',
+    pictures_missing: 'Some photos have not arrived. Check them, then submit again.',
+    file_too_large: 'This picture is larger than {{megabytes}} MB.',
+    too_many_pixels: 'This picture has more than {{megapixels}} megapixels.',
+    not_a_picture: 'This file is not a readable picture. Take the photo again.',
+    heic_picture: 'This photo is in the HEIC format. Save it as a JPEG, then add it.',
+    too_many_photos_here: 'At most {{photosHere}} photos on a point. Remove one first.',
+    too_many_photos: 'At most {{photos}} photos in a report. Remove one first.',
+    too_many_scans: 'At most {{scans}} scanned pages in a report. Remove one first.',
+    storage_full:
+      'Our servers are short of room. Your photos stay on this device and will be sent later.',
+    camera_failed: 'The camera did not respond. Try again, or choose from the photo library.',
   },
 });

@@ -1,40 +1,39 @@
-import {
-  ApiError,
-  type AnswerChange,
-  type Booking,
-  type Client,
-  type SavedAnswer,
-} from '@vigie/api';
-import { sameAnswer, type DraftAnswer } from '@vigie/domain';
-import { runInAction } from 'mobx';
-import { v4 as uuid } from 'uuid';
+import { ApiError, type Booking, type Client } from '@vigie/api';
+import type { Opinion } from '@vigie/domain';
+import type { PictureFiles } from '../../platform/picture-types';
 import type { Storage } from '../../platform/storage-types';
-import { StoredMap } from '../stored-map';
+import { Answers } from './answers';
 import type { Entry } from './entries';
 import { Outbox, type Verdicts } from './outbox';
+import { Pictures } from './pictures';
 
-const DEVICE_ID = 'device-id';
+interface Surroundings {
+  storage: Storage;
+  files: PictureFiles;
+  api: Client;
+  /** Called before the entry leaves the queue, so that the screen never steps back. */
+  onBooking: (booking: Booking) => void;
+}
 
-/** A specialist's work on this device: what the server has confirmed, under what is still queued. */
+/** All that a specialist does on a job, none of which needs a connection. */
 export class Fieldwork {
   readonly outbox: Outbox;
-  private readonly confirmed: StoredMap<SavedAnswer>;
-  private readonly deviceId: string;
+  readonly answers: Answers;
+  readonly pictures: Pictures;
   private stopListening?: () => void;
 
-  constructor(
-    private readonly storage: Storage,
-    private readonly api: Client,
-    private readonly onBooking: (booking: Booking) => void,
-  ) {
-    this.deviceId = storage.get(DEVICE_ID) ?? uuid();
-    storage.set(DEVICE_ID, this.deviceId);
-    this.confirmed = new StoredMap(storage, 'answer/');
+  constructor(private readonly around: Surroundings) {
+    const { storage, api, files } = around;
     this.outbox = new Outbox(storage, (batch) => this.deliver(batch));
+    this.answers = new Answers(storage, api, this.outbox);
+    this.pictures = new Pictures(storage, api, this.outbox, files);
   }
 
   start(): void {
-    this.stopListening = this.storage.onChangeElsewhere((key) => this.confirmed.reload(key));
+    this.stopListening = this.around.storage.onChangeElsewhere((key) => {
+      this.answers.confirmed.reload(key);
+      this.pictures.confirmed.reload(key);
+    });
     this.outbox.start();
   }
 
@@ -43,52 +42,27 @@ export class Fieldwork {
     this.outbox.stop();
   }
 
-  answerTo(bookingId: string, code: string): DraftAnswer | undefined {
-    return (
-      this.outbox.find(bookingId, 'answer', code)?.change ??
-      this.confirmed.get(`${bookingId}/${code}`)
-    );
-  }
-
-  hasAnswers(bookingId: string): boolean {
-    const queued = this.outbox.entries(bookingId).some(({ kind }) => kind === 'answer');
-    return queued || this.confirmed.ids().some((id) => id.startsWith(bookingId));
-  }
-
-  /** Another device's answer, which this one's would have replaced unseen. */
-  rivalAnswer(bookingId: string, code: string): SavedAnswer | undefined {
-    const disputed = this.outbox.find(bookingId, 'answer', code)?.refused === 'answers_conflict';
-    return disputed ? this.confirmed.get(`${bookingId}/${code}`) : undefined;
-  }
-
-  answer(bookingId: string, { code, result, findings, reading, note }: DraftAnswer): void {
-    const queued = this.outbox.find(bookingId, 'answer', code);
-    // The confirmed answer counts as seen only if a queued one was not hiding it.
-    const replaces =
-      queued && !queued.refused
-        ? queued.change.replaces
-        : (this.confirmed.get(`${bookingId}/${code}`)?.revision ?? null);
-    this.outbox.add({
-      kind: 'answer',
-      bookingId,
-      change: { code, result, findings, reading, note, replaces },
-    });
+  hasWork(bookingId: string): boolean {
+    const queued = this.outbox.entries(bookingId).some(({ kind }) => kind !== 'start');
+    return queued || this.answers.confirmed.values(bookingId).length > 0;
   }
 
   /** Takes in what the server holds, some of which may come from another device. */
   async pull(bookingId: string): Promise<void> {
-    const before = new Map(this.confirmed.ids().map((id) => [id, this.confirmed.get(id)]));
-    const { answers } = await this.api.listAnswers({ bookingId });
-    runInAction(() => {
-      for (const answer of answers) {
-        const id = `${bookingId}/${answer.code}`;
-        const known = this.confirmed.get(id);
-        // An acknowledgement that came meanwhile may be newer than this list.
-        if (known !== before.get(id)) continue;
-        const same = known?.revision.count === answer.revision.count && sameAnswer(known, answer);
-        if (!same || known.revision.deviceId !== answer.revision.deviceId)
-          this.confirmed.set(id, answer);
-      }
+    await Promise.all([this.answers.pull(bookingId), this.pictures.pull(bookingId)]);
+  }
+
+  submit(
+    bookingId: string,
+    codes: readonly string[],
+    report: { opinion: Opinion; summary: string },
+  ): void {
+    this.outbox.add({
+      ...report,
+      kind: 'submit',
+      bookingId,
+      answers: this.answers.forReport(bookingId, codes),
+      pictureIds: this.pictures.of(bookingId).map(({ id }) => id),
     });
   }
 
@@ -96,78 +70,41 @@ export class Fieldwork {
     const [first] = batch;
     if (!first) return new Map();
     if (first.kind === 'answer')
-      return this.saveAnswers(first.bookingId, batch as Entry<'answer'>[]);
+      return this.answers.deliver(first.bookingId, batch as Entry<'answer'>[]);
+    if (first.kind === 'picture') return this.pictures.deliver(first);
 
-    this.onBooking(await this.send(first));
-    if (first.kind === 'submit') this.forget(first.bookingId);
+    this.around.onBooking(await this.send(first));
+    if (first.kind === 'submit') {
+      // From here on, the report is the record.
+      await this.pictures.forget(first.bookingId);
+      this.answers.confirmed.clear(first.bookingId);
+    }
     return new Map([[first, 'acknowledged']]);
   }
 
-  private async send(entry: Exclude<Entry, { kind: 'answer' }>): Promise<Booking> {
+  private send(entry: Entry<'start' | 'submit' | 'price'>): Promise<Booking> {
+    const { api } = this.around;
     const { bookingId, idempotencyKey } = entry;
-    const once = { idempotencyKey };
     switch (entry.kind) {
       case 'start':
-        return this.api.startInspection({ bookingId }, once).catch(async (error: unknown) => {
-          if (!(error instanceof ApiError) || error.code !== 'move_not_allowed') throw error;
-          // Started from another device is as good as started from this one.
-          const booking = await this.api.getBooking({ bookingId });
-          if (booking.status !== 'in_progress') throw error;
-          return booking;
-        });
+        return api
+          .startInspection({ bookingId }, { idempotencyKey })
+          .catch(async (error: unknown) => {
+            if (!(error instanceof ApiError) || error.code !== 'move_not_allowed') throw error;
+            // Started from another device is as good as started from this one.
+            const booking = await api.getBooking({ bookingId });
+            if (booking.status !== 'in_progress') throw error;
+            return booking;
+          });
       case 'submit': {
-        const { opinion, summary, answers } = entry;
-        return this.api.submitReport({ bookingId, opinion, summary, answers }, once);
+        const { opinion, summary, answers, pictureIds } = entry;
+        return api.submitReport(
+          { bookingId, opinion, summary, answers, pictureIds },
+          { idempotencyKey },
+        );
       }
       case 'price':
-        return this.api.enterPrice({ bookingId, ...entry.price }, once);
+        return api.enterPrice({ bookingId, ...entry.price }, { idempotencyKey });
     }
-  }
-
-  /** The report carries every answer as it is on this screen, so the server delivers no other. */
-  submit(
-    bookingId: string,
-    codes: readonly string[],
-    report: Pick<Entry<'submit'>, 'opinion' | 'summary'>,
-  ): void {
-    const answers = codes.flatMap((code): AnswerChange[] => {
-      const queued = this.outbox.find(bookingId, 'answer', code);
-      if (queued) return [this.changeOf(queued)];
-      const confirmed = this.confirmed.get(`${bookingId}/${code}`);
-      return confirmed ? [{ ...confirmed, replaces: null }] : [];
-    });
-    this.outbox.add({ kind: 'submit', bookingId, ...report, answers });
-  }
-
-  private changeOf({ change, sequence }: Entry<'answer'>): AnswerChange {
-    return { ...change, revision: { deviceId: this.deviceId, count: sequence } };
-  }
-
-  private async saveAnswers(bookingId: string, batch: Entry<'answer'>[]): Promise<Verdicts> {
-    const answers = batch.map((entry) => this.changeOf(entry));
-    const { saved, conflicts } = await this.api.saveAnswers({ bookingId, answers });
-
-    const verdicts: Verdicts = new Map();
-    runInAction(() => {
-      for (const entry of batch) {
-        const { replaces, ...sent } = this.changeOf(entry);
-        const rival = conflicts.find(({ code }) => code === sent.code);
-        const named = saved.some(
-          ({ code, revision }) => code === sent.code && revision.count === entry.sequence,
-        );
-        if (!rival && !named) continue;
-        this.confirmed.set(`${bookingId}/${sent.code}`, rival ?? sent);
-        verdicts.set(entry, rival ? 'answers_conflict' : 'acknowledged');
-      }
-    });
-    return verdicts;
-  }
-
-  /** Once the report is delivered, it is the record. */
-  private forget(bookingId: string): void {
-    runInAction(() => {
-      for (const id of this.confirmed.ids())
-        if (id.startsWith(bookingId)) this.confirmed.delete(id);
-    });
   }
 }

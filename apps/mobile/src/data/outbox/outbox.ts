@@ -7,6 +7,7 @@ import { StoredMap } from '../stored-map';
 import { laneOf, nextBatch, slot, slotOf, type Entry, type Write } from './entries';
 
 const PREFIX = 'outbox/';
+const TAKE_OVER_MS = 5000;
 const SEQUENCE = 'outbox-sequence';
 
 /** What the server made of each entry of a batch. One that it does not name stays queued. */
@@ -31,7 +32,12 @@ export class Outbox {
   }
 
   start(): void {
-    this.stopListening = this.storage.onChangeElsewhere((key) => this.queue.reload(key));
+    this.stopListening = this.storage.onChangeElsewhere((key) => {
+      this.queue.reload(key);
+      // The tab that wrote it may be closed before it has sent it.
+      if (key.startsWith(PREFIX))
+        this.retry ??= setTimeout(() => void this.retryNow(), TAKE_OVER_MS);
+    });
     void this.flush();
   }
 
@@ -65,23 +71,16 @@ export class Outbox {
 
   /** Oldest first, the refused ones included. */
   entries(bookingId?: string): Entry[] {
-    return this.queue
-      .values()
-      .filter((entry) => bookingId === undefined || entry.bookingId === bookingId)
-      .sort((a, b) => a.sequence - b.sequence);
+    return this.queue.values(bookingId).sort((a, b) => a.sequence - b.sequence);
   }
 
   waiting(bookingId?: string): Entry[] {
     return this.entries(bookingId).filter(({ refused }) => !refused);
   }
 
-  discard(entry: Entry): void {
-    this.queue.delete(slotOf(entry));
-  }
-
   /** Sends all that can be sent now, and resolves when each lane is empty or has failed. */
   async flush(): Promise<void> {
-    await Promise.all([...new Set(this.waiting().map(laneOf))].map((lane) => this.drain(lane)));
+    await Promise.all(this.readyLanes().map((lane) => this.drain(lane)));
   }
 
   private drain(lane: string): Promise<void> {
@@ -96,19 +95,30 @@ export class Outbox {
       .then(async (emptied) => {
         this.draining.delete(lane);
         if (!emptied) this.retryLater();
-        // Something may have been added just as the lane ran dry.
-        else if (this.next(lane).length > 0) await this.drain(lane);
+        else await this.drainIdleLanes();
       });
     this.draining.set(lane, drained);
     return drained;
   }
 
+  private readyLanes(): string[] {
+    return [...new Set(this.waiting().map(laneOf))].filter((lane) => this.next(lane).length > 0);
+  }
+
+  /** An acknowledgement may be what another lane was waiting for. */
+  private async drainIdleLanes(): Promise<void> {
+    const idle = this.readyLanes().filter((lane) => !this.draining.has(lane));
+    await Promise.all(idle.map((lane) => this.drain(lane)));
+  }
+
   private next(lane: string): Entry[] {
     if (!this.stopListening) return [];
-    return nextBatch(this.waiting().filter((entry) => laneOf(entry) === lane));
+    return nextBatch(this.waiting(), lane);
   }
 
   private async sendAll(lane: string): Promise<void> {
+    // Another tab may have sent these while this one waited for its turn.
+    for (const entry of this.waiting()) this.queue.reload(PREFIX + slotOf(entry));
     for (let batch = this.next(lane); batch.length > 0; batch = this.next(lane)) {
       const verdicts = await this.deliver(batch).catch((error: unknown): Verdicts => {
         if (!(error instanceof ApiError) || !error.isFinal) throw error;
@@ -132,6 +142,11 @@ export class Outbox {
   private retryLater(): void {
     clearTimeout(this.retry);
     if (this.stopListening)
-      this.retry = setTimeout(() => void this.flush(), backoffMs(this.failures++));
+      this.retry = setTimeout(() => void this.retryNow(), backoffMs(this.failures++));
+  }
+
+  private retryNow(): Promise<void> {
+    this.retry = undefined;
+    return this.flush();
   }
 }

@@ -19,7 +19,7 @@ export const Alerts = observer(function Alerts({ booking }: { booking: Booking }
   const refused = entries.find((entry) => entry.refused)?.refused;
   const declined =
     user.role === 'buyer' && status === 'price_confirmed' ? payment?.declineReason : null;
-  const hasWork = status === 'cancelled' && fieldwork.hasAnswers(booking.id);
+  const hasWork = status === 'cancelled' && fieldwork.hasWork(booking.id);
 
   return (
     <>

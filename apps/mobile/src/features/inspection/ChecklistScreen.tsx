@@ -45,16 +45,17 @@ const Checklist = observer(function Checklist({ booking }: { booking: Booking })
   const place = useDraft<string | null>(`place/${bookingId}`, null);
   const [cursor] = useState(() => new Cursor(place));
   const readOnly = !useCan(booking)('submitReport');
-  const { write, error } = useDeviceWrite();
+  const { write, error, report } = useDeviceWrite();
   const workbench = useMemo(
     () => ({
       inspection,
       cursor,
       readOnly,
       write,
+      report,
       wording: checklistWording(language, inspection.car),
     }),
-    [inspection, cursor, readOnly, write, language],
+    [inspection, cursor, readOnly, write, report, language],
   );
   const pulled = useQuery({
     queryKey: ['answers', bookingId],

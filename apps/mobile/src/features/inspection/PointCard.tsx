@@ -6,7 +6,9 @@ import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, IconButton, Inline, Stack, Text, useColors, useWords } from '../../ui';
+import { Inspection } from './inspection';
 import { PointDetails } from './PointDetails';
+import { PointPictures } from './PointPictures';
 import { ResultButtons } from './ResultButtons';
 import { Rival } from './Rival';
 import { useWorkbench } from './workbench';
@@ -61,6 +63,7 @@ export const PointCard = observer(function PointCard({ point }: { point: Checkpo
         </Inline>
         <ResultButtons label={label} result={answer.result} disabled={readOnly} onChoose={choose} />
         <PointDetails point={point} answer={answer} />
+        <PointPictures point={point} />
         <Rival code={point.code} />
         <Highlight code={point.code} />
       </Card>
@@ -87,17 +90,21 @@ const Highlight = observer(function Highlight({ code }: { code: string }): React
     <>
       {look === 'defect' && (
         <Text variant="callout" strong color="defect">
-          {t(
-            inspection.answerTo(code).result === 'not_checked'
-              ? 'inspection.needsReason'
-              : 'inspection.needsAnswer',
-          )}
+          {t(`inspection.${whatIsMissing(inspection, code)}`)}
         </Text>
       )}
       <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: colors[look] }]} />
     </>
   );
 });
+
+function whatIsMissing(
+  inspection: Inspection,
+  code: string,
+): 'pictureRefused' | 'needsReason' | 'needsAnswer' {
+  if (inspection.refusedAt.includes(code)) return 'pictureRefused';
+  return inspection.answerTo(code).result === 'not_checked' ? 'needsReason' : 'needsAnswer';
+}
 
 const styles = StyleSheet.create({
   outline: { borderWidth: 2, borderRadius: radius.card, pointerEvents: 'none' },

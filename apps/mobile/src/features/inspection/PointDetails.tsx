@@ -1,7 +1,10 @@
-import { findingsFor, type Checkpoint, type DraftAnswer } from '@vigie/domain';
+import { findingsFor, isAboutPapers, type Checkpoint, type DraftAnswer } from '@vigie/domain';
+import Camera from 'lucide-react-native/icons/camera';
 import Ruler from 'lucide-react-native/icons/ruler';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
-import { Button, Chip, dotted, Inline, Stack, Text, useWords } from '../../ui';
+import { Button, Chip, dotted, IconButton, Inline, Stack, Text, useWords } from '../../ui';
+import { addPictures } from './add-pictures';
 import { useWorkbench } from './workbench';
 
 export function PointDetails({
@@ -12,7 +15,8 @@ export function PointDetails({
   answer: DraftAnswer;
 }): ReactNode {
   const { t } = useWords();
-  const { inspection, cursor, wording, readOnly, write } = useWorkbench();
+  const workbench = useWorkbench();
+  const { inspection, cursor, wording, readOnly, write } = workbench;
   const { findings, result, note } = answer;
   const reading = wording.reading(point, answer);
 
@@ -21,6 +25,7 @@ export function PointDetails({
     return text !== '' && <Text variant="callout">{text}</Text>;
   }
 
+  const isFinding = result === 'warning' || result === 'defect';
   const offered = findingsFor(point, result);
   const toggle = (id: string): boolean =>
     write(() =>
@@ -47,15 +52,35 @@ export function PointDetails({
         </Inline>
       )}
       {note !== '' && <Text variant="callout">{note}</Text>}
-      {point.reading && (
-        <Stack align="flex-start">
-          <Button
-            kind="text"
-            icon={Ruler}
-            label={reading ?? t('inspection.addReading')}
-            onPress={() => cursor.edit({ point, field: 'reading' })}
-          />
-        </Stack>
+      {(point.reading !== undefined || isFinding || isAboutPapers(point.code)) && (
+        <Inline gap="s">
+          <Stack grow align="flex-start">
+            {point.reading && (
+              <Button
+                kind="text"
+                icon={Ruler}
+                label={reading ?? t('inspection.addReading')}
+                onPress={() => cursor.edit({ point, field: 'reading' })}
+              />
+            )}
+            {isAboutPapers(point.code) && (
+              <Button
+                kind="text"
+                icon={ScanLine}
+                label={t('inspection.scan')}
+                onPress={() => addPictures(workbench, point, 'scanner')}
+              />
+            )}
+          </Stack>
+          {isFinding && (
+            <IconButton
+              on="surface"
+              icon={Camera}
+              label={t('inspection.takePhoto')}
+              onPress={() => addPictures(workbench, point, 'camera')}
+            />
+          )}
+        </Inline>
       )}
     </>
   );

@@ -8,6 +8,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
+  dotted,
   GLYPHS,
   IconButton,
   Inline,
@@ -57,18 +58,20 @@ export const SyncLine = observer(function SyncLine(): ReactNode {
   const { muted } = useColors();
   const online = useOnline();
   const { inspection, cursor, write } = useWorkbench();
-  const count = inspection.fieldwork.outbox
-    .waiting(inspection.bookingId)
-    .filter(({ kind }) => kind === 'answer').length;
+  const waiting = inspection.fieldwork.outbox.waiting(inspection.bookingId);
+  const count = waiting.filter(({ kind }) => kind === 'answer').length;
+  const photos = inspection.pictures.filter(({ pending }) => pending).length;
+  const uploads = photos > 0 && t('inspection.uploading', { count: photos });
 
-  const whenOnline = count > 0 ? t('inspection.sending', { count }) : t('inspection.saved');
+  const whenOnline =
+    count > 0 ? t('inspection.sending', { count }) : !uploads && t('inspection.saved');
   const whenOffline = count > 0 ? t('inspection.kept', { count }) : t('inspection.offline');
-  const Glyph = !online ? CloudOff : count > 0 ? CloudUpload : CloudCheck;
+  const Glyph = !online ? CloudOff : waiting.length > 0 ? CloudUpload : CloudCheck;
   return (
     <Inline gap="s" style={styles.line}>
       <Glyph size={16} color={muted} />
       <Text variant="footnote" color="muted" grow>
-        {online ? whenOnline : whenOffline}
+        {dotted(online ? whenOnline : whenOffline, uploads)}
       </Text>
       {inspection.canUndo && (
         <IconButton

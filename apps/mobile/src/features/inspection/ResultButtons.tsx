@@ -47,8 +47,8 @@ export function ResultButtons({ label, result, disabled, onChoose }: Props): Rea
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    minWidth: 56,
-    paddingHorizontal: space.xs,
+    minWidth: 68,
+    paddingHorizontal: 2,
     minHeight: 58,
     gap: 2,
     paddingVertical: space.xs,

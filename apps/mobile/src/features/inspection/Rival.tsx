@@ -9,10 +9,11 @@ export const Rival = observer(function Rival({ code }: { code: string }): ReactN
   const { t } = useWords();
   const { inspection, write, readOnly } = useWorkbench();
   const { fieldwork, bookingId } = inspection;
-  const rival = fieldwork.rivalAnswer(bookingId, code);
+  const rival = fieldwork.answers.rivalOf(bookingId, code);
   if (!rival || readOnly) return null;
 
-  const keep = (answer: DraftAnswer): boolean => write(() => fieldwork.answer(bookingId, answer));
+  const keep = (answer: DraftAnswer): boolean =>
+    write(() => fieldwork.answers.give(bookingId, answer));
   return (
     <>
       <Notice

@@ -22,6 +22,7 @@ export async function bringIntoView(
       list.scrollToOffset({ offset, animated: true });
       return;
     }
-    await list.scrollToIndex({ index, viewPosition: 0.5 });
+    // In a browser, a scroll is animated unless it says otherwise.
+    await list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   }
 }

@@ -8,6 +8,7 @@ const result = async (label, name) => (await point(label)).getByRole('radio', { 
 beforeEach(async () => {
   server[`GET /bookings/${BOOKING_ID}`] = () => aBooking({ status: 'in_progress' });
   server[`GET /bookings/${BOOKING_ID}/answers`] = () => ({ answers: [] });
+  server[`GET /bookings/${BOOKING_ID}/pictures`] = () => ({ pictures: [] });
   await openApp(KARIM, `bookings/${BOOKING_ID}/checklist`);
   await screen.findByRole('button', { name: 'Paperwork: 0 of 16' });
 });

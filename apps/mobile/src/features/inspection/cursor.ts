@@ -6,7 +6,10 @@ import { Stored } from '../../data';
 export class Cursor {
   /** The report was refused for a point that is missing, so those are shown as errors. */
   insisting = false;
-  editing: { point: Checkpoint; field: 'note' | 'reading' } | null = null;
+  editing:
+    | { point: Checkpoint; field: 'note' | 'reading' | 'denied' }
+    | { point: Checkpoint; field: 'picture'; pictureId: string }
+    | null = null;
   /** When set, the list shows only these. They stay once answered, so that nothing jumps. */
   only: readonly Checkpoint[] | null = null;
   /** Each new value asks the list to scroll. */

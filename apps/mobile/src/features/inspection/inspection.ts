@@ -8,9 +8,9 @@ import {
   type DraftAnswer,
   type Powertrain,
 } from '@vigie/domain';
-import { makeAutoObservable, observableRef } from 'mobx';
+import { computedStruct, makeAutoObservable, observableRef } from 'mobx';
 import { useMemo } from 'react';
-import { useAccount, type Fieldwork } from '../../data';
+import { useAccount, type Fieldwork, type JobPicture } from '../../data';
 
 /** A job's checklist, with the answers that this device holds. */
 export class Inspection {
@@ -29,13 +29,14 @@ export class Inspection {
       fieldwork: false,
       checklist: false,
       car: false,
+      refusedAt: computedStruct,
       history: observableRef,
     });
   }
 
   answerTo(code: string): DraftAnswer {
     return (
-      this.fieldwork.answerTo(this.bookingId, code) ?? {
+      this.fieldwork.answers.to(this.bookingId, code) ?? {
         code,
         result: null,
         findings: [],
@@ -45,11 +46,21 @@ export class Inspection {
     );
   }
 
-  /** Not yet answered, not checked without a reason, or answered otherwise on another device. */
+  get pictures(): JobPicture[] {
+    return this.fieldwork.pictures.of(this.bookingId);
+  }
+
+  /** The points with a picture that the server would not take. */
+  get refusedAt(): string[] {
+    return this.pictures.flatMap(({ refused, code }) => (refused ? code : []));
+  }
+
+  /** Not yet answered, not checked without a reason, or with something refused still to settle. */
   isMissing(code: string): boolean {
     return (
       !isComplete(this.answerTo(code)) ||
-      this.fieldwork.rivalAnswer(this.bookingId, code) !== undefined
+      this.fieldwork.answers.rivalOf(this.bookingId, code) !== undefined ||
+      this.refusedAt.includes(code)
     );
   }
 
@@ -76,7 +87,7 @@ export class Inspection {
     const next = { ...before, ...changes };
     // Findings go with a result: "worn" says nothing of a point that is now fine.
     const offered = findingsFor(point, next.result);
-    this.fieldwork.answer(this.bookingId, {
+    this.fieldwork.answers.give(this.bookingId, {
       ...next,
       findings: next.findings.filter((id) => offered.includes(id)),
     });
@@ -86,7 +97,7 @@ export class Inspection {
   /** Answers with the point that has been put back. */
   undo(): string | undefined {
     const before = this.history[this.history.length - 1];
-    if (before) this.fieldwork.answer(this.bookingId, before);
+    if (before) this.fieldwork.answers.give(this.bookingId, before);
     this.history = this.history.slice(0, -1);
     return before?.code;
   }

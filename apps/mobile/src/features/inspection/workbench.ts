@@ -11,6 +11,8 @@ export interface Workbench {
   readOnly: boolean;
   /** Makes a change to the device, and answers whether it was kept. */
   write: (change: () => void) => boolean;
+  /** Shows what has gone wrong, or clears it. */
+  report: (error: Error | null) => void;
 }
 
 export const WorkbenchContext = createContext<Workbench | null>(null);

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RESULT_TONES } from '../../data';
 import { GLYPHS, Inline, Stack, Text, useColors, useWords } from '../../ui';
+import { PictureStrip } from './Gallery';
 
 /** One checkpoint. A finding carries its number on the diagram; any other, its result's icon. */
 export function LineRow({ line, number }: { line: ReportLine; number?: number }): ReactNode {
@@ -12,7 +13,7 @@ export function LineRow({ line, number }: { line: ReportLine; number?: number })
   const { strong, soft } = toneColors(colors, RESULT_TONES[line.result]);
   const Glyph = GLYPHS[line.result];
   return (
-    <Inline align="flex-start" accessible>
+    <Inline align="flex-start">
       <View style={[styles.mark, { backgroundColor: number ? strong : soft }]}>
         {number ? (
           <Text variant="footnote" strong color="onSolid" allowFontScaling={false}>
@@ -32,6 +33,7 @@ export function LineRow({ line, number }: { line: ReportLine; number?: number })
           </Text>
           {line.detail !== '' && ` · ${line.detail}`}
         </Text>
+        <PictureStrip code={line.code} kind="photo" />
       </Stack>
     </Inline>
   );

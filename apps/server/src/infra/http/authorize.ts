@@ -1,6 +1,6 @@
 import type { Access } from '@vigie/api';
 import type { Role } from '@vigie/domain';
-import type { AccessTokens, Caller } from '../access-tokens';
+import type { AccessTokens, SignedIn } from '../access-tokens';
 import { refusal } from '../refusal';
 
 /** Whose booking it is takes a query, so the use case checks that as it reads or locks it. */
@@ -17,7 +17,7 @@ export async function authorize(
   tokens: AccessTokens,
   access: Access,
   authorization: string | undefined,
-): Promise<Caller | null> {
+): Promise<SignedIn | null> {
   if (access === 'public') return null;
   const token = authorization?.match(/^Bearer (.+)$/i)?.[1];
   const caller = token ? await tokens.verify(token) : null;

@@ -53,7 +53,12 @@ export async function createApp(
     });
   }
   await app.register(helmet, {
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: https ? [] : null } },
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        upgradeInsecureRequests: https ? [] : null,
+      },
+    },
     strictTransportSecurity: https,
   });
   await app.register(websocket, { options: { maxPayload: LIMITS.socketFrameBytes } });

@@ -2,7 +2,7 @@ import type { JsonSchema } from '@valibot/to-json-schema';
 import {
   API_PREFIX,
   ErrorBody,
-  hasBody,
+  hasJsonBody,
   IDEMPOTENCY_HEADER,
   pathKeys,
   type Endpoint,
@@ -11,6 +11,7 @@ import * as v from 'valibot';
 import { jsonSchemaOf } from './json-schema';
 
 const json = (schema: JsonSchema): object => ({ 'application/json': { schema } });
+const BYTES = { '*/*': {} };
 
 const IDEMPOTENCY_KEY = {
   name: IDEMPOTENCY_HEADER,
@@ -23,7 +24,7 @@ const IDEMPOTENCY_KEY = {
 function operation(operationId: string, endpoint: Endpoint): object {
   const inPath = pathKeys(endpoint);
   const entries = Object.entries(endpoint.input.entries);
-  const inBody = hasBody(endpoint) ? entries.filter(([name]) => !inPath.includes(name)) : [];
+  const inBody = hasJsonBody(endpoint) ? entries.filter(([name]) => !inPath.includes(name)) : [];
   const parameters = entries
     .filter((entry) => !inBody.includes(entry))
     .map(([name, schema]) => ({
@@ -45,8 +46,12 @@ function operation(operationId: string, endpoint: Endpoint): object {
         content: json(jsonSchemaOf(v.object(Object.fromEntries(inBody)))),
       },
     }),
+    ...(endpoint.upload && { requestBody: { required: true, content: BYTES } }),
     responses: {
-      200: { description: 'Done', content: json(jsonSchemaOf(endpoint.output)) },
+      200: {
+        description: 'Done',
+        content: endpoint.download ? BYTES : json(jsonSchemaOf(endpoint.output)),
+      },
       default: { description: 'Refused', content: json({ $ref: '#/components/schemas/Error' }) },
     },
   };

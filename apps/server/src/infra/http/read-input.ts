@@ -1,4 +1,4 @@
-import { hasBody, type Endpoint } from '@vigie/api';
+import { hasJsonBody, type Endpoint } from '@vigie/api';
 import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import { refusal } from '../refusal';
@@ -22,7 +22,7 @@ export function inputReader(endpoint: Endpoint): (request: FastifyRequest) => un
   }
 
   return ({ body, query, params }) => {
-    const rest = hasBody(endpoint) ? body : fromQuery(query as Record<string, unknown>);
+    const rest = hasJsonBody(endpoint) ? body : fromQuery(query as Record<string, unknown>);
     if (rest !== undefined && typeof rest !== 'object') throw refusal('bad_request');
 
     const result = v.safeParse(endpoint.input, { ...rest, ...(params as object) }, PARSING);

@@ -1,5 +1,6 @@
+import type { Readable } from 'node:stream';
 import type { Endpoint, InputOf, OutputOf } from '@vigie/api';
-import type { Caller } from '../access-tokens';
+import type { SignedIn } from '../access-tokens';
 import type { Context, Job, Transaction } from '../context';
 
 /** The HttpOnly cookies that stand in for the Keychain in a browser. */
@@ -8,21 +9,37 @@ export interface Cookies {
   set: (name: string, value: string, maxAgeSeconds: number) => void;
 }
 
+export interface Exchange {
+  cookies: Cookies;
+  /** The bytes of an upload, still arriving. */
+  file: Readable;
+}
+
+export interface Download {
+  stream: Readable;
+  bytes: number;
+  type: string;
+  /** Given for a file that is to be saved rather than shown. */
+  name?: string;
+}
+
+type Answer<E extends Endpoint> = E extends { download: true } ? Download : OutputOf<E>;
+
 /** An idempotent command runs in the transaction that stores its answer. */
 type UseCase<E extends Endpoint> = (
   scope: E extends { idempotent: true } ? Transaction : Context,
-  caller: E['access'] extends 'public' ? null : Caller,
+  caller: E['access'] extends 'public' ? null : SignedIn,
   input: InputOf<E>,
-  cookies: Cookies,
-) => OutputOf<E> | Promise<OutputOf<E>>;
+  exchange: Exchange,
+) => Answer<E> | Promise<Answer<E>>;
 
 export interface Route {
   endpoint: Endpoint;
   run: (
     scope: Context | Transaction,
-    caller: Caller | null,
+    caller: SignedIn | null,
     input: unknown,
-    cookies: Cookies,
+    exchange: Exchange,
   ) => unknown;
 }
 

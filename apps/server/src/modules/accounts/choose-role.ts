@@ -1,12 +1,12 @@
 import type { contract, InputOf, OutputOf } from '@vigie/api';
-import type { Caller } from '../../infra/access-tokens';
+import type { SignedIn } from '../../infra/access-tokens';
 import type { Context } from '../../infra/context';
 import { refusal } from '../../infra/refusal';
 import { grantAccess } from './sessions';
 
 export async function chooseRole(
   ctx: Context,
-  caller: Caller,
+  caller: SignedIn,
   { role }: InputOf<typeof contract.chooseRole>,
 ): Promise<OutputOf<typeof contract.chooseRole>> {
   const user = await ctx.db

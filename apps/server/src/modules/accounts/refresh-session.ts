@@ -2,7 +2,7 @@ import type { contract, InputOf, Session } from '@vigie/api';
 import { after } from '@vigie/domain';
 import { sql } from 'kysely';
 import type { Context } from '../../infra/context';
-import type { Cookies } from '../../infra/http/route';
+import type { Exchange } from '../../infra/http/route';
 import { refusal } from '../../infra/refusal';
 import { readRefreshToken } from './refresh-tokens';
 import { cookieName, grantTokens, revokeSession, SESSION_IDLE_MS } from './sessions';
@@ -13,7 +13,7 @@ export async function refreshSession(
   ctx: Context,
   _caller: null,
   { userId, refreshToken }: InputOf<typeof contract.refreshSession>,
-  cookies: Cookies,
+  { cookies }: Exchange,
 ): Promise<Session> {
   const presented = refreshToken ?? cookies.get(cookieName(userId)) ?? '';
   const token = readRefreshToken(ctx.settings.tokenSecret, presented);

@@ -1,4 +1,4 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { sign, unsign } from '../../infra/signed-text';
 
 export interface RefreshToken {
   sessionId: string;
@@ -10,14 +10,10 @@ export interface RefreshToken {
  * client whose reply was lost, and a copy of the database holds nothing to sign in with.
  */
 export function writeRefreshToken(secret: string, { sessionId, generation }: RefreshToken): string {
-  const claim = `${sessionId}.${generation}`;
-  return `${claim}.${createHmac('sha256', secret).update(`refresh:${claim}`).digest('base64url')}`;
+  return sign(secret, 'refresh', `${sessionId}.${generation}`);
 }
 
 export function readRefreshToken(secret: string, text: string): RefreshToken | null {
-  const [sessionId = '', generation] = text.split('.');
-  const token = { sessionId, generation: Number(generation) };
-  const given = Buffer.from(text);
-  const expected = Buffer.from(writeRefreshToken(secret, token));
-  return given.length === expected.length && timingSafeEqual(given, expected) ? token : null;
+  const [sessionId, generation] = unsign(secret, 'refresh', text)?.split('.') ?? [];
+  return sessionId ? { sessionId, generation: Number(generation) } : null;
 }

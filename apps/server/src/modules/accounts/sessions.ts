@@ -1,8 +1,8 @@
 import type { ClientKind, Session } from '@vigie/api';
 import { DAY_MS } from '@vigie/domain';
-import { ACCESS_TOKEN_SECONDS, type Caller } from '../../infra/access-tokens';
+import { ACCESS_TOKEN_SECONDS, type SignedIn } from '../../infra/access-tokens';
 import type { Context } from '../../infra/context';
-import type { Cookies } from '../../infra/http/route';
+import type { Cookies, Exchange } from '../../infra/http/route';
 import { writeRefreshToken, type RefreshToken } from './refresh-tokens';
 import { userView, type UserRow } from './users';
 
@@ -62,9 +62,9 @@ export async function revokeSession(ctx: Context, sessionId: string): Promise<vo
 
 export async function signOut(
   ctx: Context,
-  caller: Caller,
+  caller: SignedIn,
   _input: object,
-  cookies: Cookies,
+  { cookies }: Exchange,
 ): Promise<{ done: true }> {
   await revokeSession(ctx, caller.sessionId);
   cookies.set(cookieName(caller.id), '', 0);

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import type { contract, InputOf, Session } from '@vigie/api';
 import { after, DAY_MS } from '@vigie/domain';
 import type { Context, Job, Transaction } from '../../infra/context';
-import type { Cookies } from '../../infra/http/route';
+import type { Exchange } from '../../infra/http/route';
 import { refusal } from '../../infra/refusal';
 import { matchesPassword } from './passwords';
 import { openSession } from './sessions';
@@ -16,7 +16,7 @@ export async function signIn(
   ctx: Context,
   _caller: null,
   { email, password, client }: InputOf<typeof contract.signIn>,
-  cookies: Cookies,
+  { cookies }: Exchange,
 ): Promise<Session> {
   const emailDigest = hash('sha256', email);
   await ctx.transaction((tx) => countAttempt(tx, emailDigest));

@@ -1,6 +1,6 @@
 import type { contract, InputOf, Session } from '@vigie/api';
 import type { Context } from '../../infra/context';
-import type { Cookies } from '../../infra/http/route';
+import type { Exchange } from '../../infra/http/route';
 import { refusal } from '../../infra/refusal';
 import { hashPassword } from './passwords';
 import { openSession } from './sessions';
@@ -10,7 +10,7 @@ export async function signUp(
   ctx: Context,
   _caller: null,
   { password, client, ...person }: InputOf<typeof contract.signUp>,
-  cookies: Cookies,
+  { cookies }: Exchange,
 ): Promise<Session> {
   const passwordHash = await hashPassword(password);
   const user = await ctx.transaction(async (tx) => {

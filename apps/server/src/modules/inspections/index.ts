@@ -1,11 +1,13 @@
 import { contract } from '@vigie/api';
 import { route, type Module } from '../../infra/http/route';
 import { plainMove } from '../bookings';
-import { getReport } from './get-report';
+import { listPictures, removePicture, uploadPicture } from './pictures';
 import { listAnswers, saveAnswers } from './save-answers';
 import { submitReport } from './submit-report';
 
-export { saveAnswers, submitReport };
+export { readAnswers } from './stored-answers';
+export { pictureView, readPictures, type StoredPicture } from './stored-pictures';
+export { saveAnswers, submitReport, uploadPicture };
 
 export const inspections: Module = {
   routes: [
@@ -13,6 +15,8 @@ export const inspections: Module = {
     route(contract.listAnswers, listAnswers),
     route(contract.saveAnswers, saveAnswers),
     route(contract.submitReport, submitReport),
-    route(contract.getReport, getReport),
+    route(contract.uploadPicture, uploadPicture),
+    route(contract.removePicture, removePicture),
+    route(contract.listPictures, listPictures),
   ],
 };

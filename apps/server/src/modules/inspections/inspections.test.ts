@@ -5,7 +5,13 @@ import { allOk, bookingAt, kindsToldTo, SUMMARY } from '../../../test/story';
 
 const vigie = useServer();
 const [PHONE, TABLET] = [randomUUID(), randomUUID()];
-const report = (one, answers) => ({ ...one, opinion: 'favourable', summary: SUMMARY, answers });
+const report = (one, answers) => ({
+  ...one,
+  opinion: 'favourable',
+  summary: SUMMARY,
+  answers,
+  pictureIds: [],
+});
 const change = (deviceId, count, result, more) => ({
   ...allOk()[40],
   result,

@@ -5,6 +5,7 @@ import type { Transaction } from '../../infra/context';
 import { refusal } from '../../infra/refusal';
 import { checkMove, getBooking, lockBooking, move } from '../bookings';
 import { mergeAnswers } from './merge-answers';
+import { requirePictures } from './stored-pictures';
 
 const codesOf = (items: readonly { code: string }[]): { codes: string[] } => ({
   codes: items.map(({ code }) => code),
@@ -13,7 +14,13 @@ const codesOf = (items: readonly { code: string }[]): { codes: string[] } => ({
 export async function submitReport(
   tx: Transaction,
   specialist: Caller,
-  { bookingId, opinion, summary, answers: changes }: InputOf<typeof contract.submitReport>,
+  {
+    bookingId,
+    opinion,
+    summary,
+    answers: changes,
+    pictureIds,
+  }: InputOf<typeof contract.submitReport>,
 ): Promise<Booking> {
   const booking = await lockBooking(tx, bookingId, specialist);
   checkMove(tx, booking, 'submitReport', 'specialist');
@@ -22,6 +29,8 @@ export async function submitReport(
   if (conflicts.length > 0) throw refusal('answers_conflict', codesOf(conflicts));
   const missing = missingCheckpoints(checklistFor(booking.checklistVersion, booking), answers);
   if (missing.length > 0) throw refusal('checklist_incomplete', codesOf(missing));
+
+  await requirePictures(tx, bookingId, pictureIds);
 
   const submittedAt = tx.clock.now();
   await tx.db.insertInto('reports').values({ bookingId, opinion, summary, submittedAt }).execute();

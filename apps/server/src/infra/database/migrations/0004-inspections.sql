@@ -16,6 +16,18 @@ create table answers (
   primary key (booking_id, code)
 );
 
+-- The id is chosen on the device. A removed picture keeps its row, so that a late upload of it
+-- cannot bring it back.
+create table pictures (
+  booking_id uuid not null references bookings,
+  id uuid not null,
+  position bigint generated always as identity,
+  code text not null,
+  kind text not null check (kind in ('photo', 'scan')),
+  file_key text,
+  primary key (booking_id, id)
+);
+
 create table reports (
   booking_id uuid primary key references bookings,
   opinion text not null check (opinion in ('favourable', 'unfavourable')),
@@ -25,3 +37,12 @@ create table reports (
 
 create trigger reports_are_final before update on reports
   for each row execute function refuse_change();
+
+create table report_pdfs (
+  booking_id uuid not null references reports,
+  language text not null,
+  with_papers boolean not null,
+  -- Null while it is being made.
+  file_key text,
+  primary key (booking_id, language, with_papers)
+);

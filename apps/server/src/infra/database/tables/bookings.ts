@@ -4,6 +4,8 @@ import type {
   DraftAnswer,
   BookingStatus,
   EndReason,
+  Language,
+  PictureKind,
   Opinion,
   TicketKind,
 } from '@vigie/domain';
@@ -74,5 +76,19 @@ export interface BookingTables {
     closedAt: Date | null;
   };
   answers: DraftAnswer & { bookingId: string; deviceId: string; revision: number };
+  pictures: {
+    bookingId: string;
+    id: string;
+    position: GeneratedAlways<number>;
+    code: string;
+    kind: PictureKind;
+    fileKey: string | null;
+  };
+  reportPdfs: {
+    bookingId: string;
+    language: Language;
+    withPapers: boolean;
+    fileKey: string | null;
+  };
   reports: { bookingId: string; opinion: Opinion; summary: string; submittedAt: Date };
 }

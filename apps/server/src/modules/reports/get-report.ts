@@ -1,17 +1,15 @@
-import type { contract, InputOf, Report } from '@vigie/api';
+import type { Booking, contract, InputOf, Report } from '@vigie/api';
 import { checklistFor, isComplete } from '@vigie/domain';
 import type { Caller } from '../../infra/access-tokens';
 import type { Scope } from '../../infra/context';
 import { refusal } from '../../infra/refusal';
 import { getBooking } from '../bookings';
-import { readAnswers } from './stored-answers';
+import { pictureView, readAnswers, readPictures } from '../inspections';
 
-export async function getReport(
+export async function readReport(
   scope: Scope,
-  caller: Caller,
-  input: InputOf<typeof contract.getReport>,
-): Promise<Report> {
-  const booking = await getBooking(scope, caller, input);
+  booking: Booking,
+): Promise<Omit<Report, 'pictures'>> {
   const report = await scope.db
     .selectFrom('reports')
     .select(['opinion', 'summary', 'submittedAt'])
@@ -21,10 +19,22 @@ export async function getReport(
   const stored = await readAnswers(scope, booking.id);
   const answers = stored.map(({ revision, ...answer }) => answer).filter(isComplete);
   const byCode = new Map(answers.map((answer) => [answer.code, answer]));
-  const checklist = checklistFor(booking.checklistVersion, booking.vehicle);
   return {
     ...report,
     submittedAt: report.submittedAt.toISOString(),
-    answers: checklist.flatMap(({ code }) => byCode.get(code) ?? []),
+    answers: checklistFor(booking.checklistVersion, booking.vehicle).flatMap(
+      ({ code }) => byCode.get(code) ?? [],
+    ),
   };
+}
+
+export async function getReport(
+  scope: Scope,
+  caller: Caller,
+  input: InputOf<typeof contract.getReport>,
+): Promise<Report> {
+  const booking = await getBooking(scope, caller, input);
+  const report = await readReport(scope, booking);
+  const pictures = await readPictures(scope, booking.id);
+  return { ...report, pictures: pictures.map((picture) => pictureView(scope, picture)) };
 }
