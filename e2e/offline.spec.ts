@@ -1,21 +1,15 @@
 import { readFile } from 'node:fs/promises';
-import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
-import { answerAll, enterPrice, labelsFor, submitOpinion, YARIS_LEFT } from './support/steps';
+import {
+  answerAll,
+  enterPrice,
+  givePicture,
+  labelsFor,
+  submitOpinion,
+  YARIS_LEFT,
+} from './support/steps';
 
 const ZOE = labelsFor('en', { fuel: 'electric', gearbox: 'automatic' });
-
-async function givePicture({ page }, button, name = 'photo.png', buffer = undefined) {
-  const drawn = sharp({
-    create: { width: 3000, height: 2000, channels: 3, background: '#52708f' },
-  });
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button.click()]);
-  await chooser.setFiles({
-    name,
-    mimeType: 'image/png',
-    buffer: buffer ?? (await drawn.png().toBuffer()),
-  });
-}
 
 test('a whole inspection with photos is done offline, across a reload, and syncs by itself', async ({
   specialist,

@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { answerAll, labelsFor } from './support/steps';
 
-test.use({ locale: 'fr-FR' });
+test.use({ locale: 'fr-FR', reducedMotion: 'reduce' });
 
 test('a newcomer plays both parts, in French, from signing up to a closed booking', async ({
   newTab,

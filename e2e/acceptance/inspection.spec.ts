@@ -27,7 +27,9 @@ test('check 7: an unfavourable report ends in no purchase, with no negotiation o
   await specialist.taps(/^Toyota Yaris/, 'Resume the inspection');
   await specialist.sees('146/150');
   await answerAll(specialist, YARIS_LEFT);
-  await submitOpinion(specialist, 'Unfavourable');
+  await submitOpinion(specialist, 'Unfavourable', {
+    'A-t-elle servi de taxi ?': 'Yes, for years.',
+  });
 
   await buyer.sees('No purchase', 'Karim advises against this car. You owe nothing.');
   await specialist.sees('No purchase');

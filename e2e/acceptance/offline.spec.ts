@@ -1,6 +1,8 @@
 import { expect, test } from '../support/fixtures';
 import { answerAll, labelsFor, submitOpinion } from '../support/steps';
 
+test.use({ reducedMotion: 'reduce' });
+
 const ZOE = labelsFor('en', { fuel: 'electric', gearbox: 'automatic' });
 
 test('check 8: ten items filled in airplane mode reach the server, and the buyer after submit', async ({

@@ -14,6 +14,13 @@ test('the buyer’s screens', async ({ buyer }) => {
   await capture(buyer, 'price');
   await buyer.taps('Rapport d’inspection');
   await capture(buyer, 'report');
+  await buyer.taps('Exporter en PDF');
+  await buyer.front.getByRole('checkbox').click();
+  const [pdf] = await Promise.all([
+    buyer.page.waitForEvent('download'),
+    buyer.taps('Partager le PDF'),
+  ]);
+  await pdf.saveAs('docs/sample-report.pdf');
 
   await buyer.goesHome();
   await buyer.taps('Fiat 500', 'Choisir un autre spécialiste');

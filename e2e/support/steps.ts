@@ -1,5 +1,6 @@
 import { checklistFor } from '@vigie/domain';
 import { checklistWording } from '@vigie/i18n/checklist';
+import sharp from 'sharp';
 
 const SUMMARY = 'A sound car with a full history. Two tyres are due.';
 
@@ -48,10 +49,10 @@ export async function answerAll(specialist, labels, result = 'OK') {
   for (const label of labels) await specialist.answers(label, result);
 }
 
-export async function submitOpinion(specialist, opinion) {
+export async function submitOpinion(specialist, opinion, replies = {}) {
   await specialist.taps(/^Submit$/);
   await specialist.picks(new RegExp(`^${opinion}`));
-  await specialist.types({ 'Summary for the buyer': SUMMARY });
+  await specialist.types({ 'Summary for the buyer': SUMMARY, ...replies });
   await specialist.taps('Submit the report');
 }
 
@@ -59,4 +60,16 @@ export async function enterPrice(specialist, price) {
   await specialist.taps(/Enter the negotiated price|Change the price/);
   await specialist.types({ 'Negotiated price': price });
   await specialist.taps('Send the price');
+}
+
+export async function givePicture({ page }, button, name = 'photo.png', buffer = undefined) {
+  const drawn = sharp({
+    create: { width: 3000, height: 2000, channels: 3, background: '#52708f' },
+  });
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button.click()]);
+  await chooser.setFiles({
+    name,
+    mimeType: 'image/png',
+    buffer: buffer ?? (await drawn.png().toBuffer()),
+  });
 }

@@ -16,7 +16,11 @@ async function offlinePhone(step = 'started') {
 }
 
 function submit(phone) {
-  phone.work.submit(phone.bookingId, CODES, { opinion: 'favourable', summary: SUMMARY });
+  phone.work.submit(phone.bookingId, CODES, {
+    opinion: 'favourable',
+    summary: SUMMARY,
+    replies: [],
+  });
 }
 
 async function reconnect(phone) {

@@ -7,7 +7,7 @@ import { allOk, bookingAt, SUMMARY } from '../../apps/server/test/story';
 import { NETWORK, Phone } from './phone';
 
 const vigie = useServer({ RATE_LIMIT_FACTOR: '10000' });
-const SEEDS = import.meta.env.MODE === 'thorough' ? 1000 : 30;
+const SEEDS = Number(process.env.SEEDS ?? 30);
 const CODES = allOk().map(({ code }) => code);
 /** Few, so that the same point is often answered again while it is on its way. */
 const BUSY_CODES = CODES.slice(0, 5);
@@ -58,7 +58,11 @@ it.each(Array.from({ length: SEEDS }, (_, seed) => seed))(
     phone.start();
     for (let step = 0; step < 30; step++) await pick([...work, ...mishaps])(step);
     for (const code of CODES) if (!shown.answers.has(code)) answer(code, '');
-    phone.work.submit(phone.bookingId, CODES, { opinion: 'favourable', summary: SUMMARY });
+    phone.work.submit(phone.bookingId, CODES, {
+      opinion: 'favourable',
+      summary: SUMMARY,
+      replies: [],
+    });
     const price = { negotiatedCents: 9200_00, outcomeNote: '' };
     phone.work.outbox.add({ kind: 'price', bookingId: phone.bookingId, price });
 

@@ -1,21 +1,15 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { ApiError } from '@vigie/api';
-import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
-import { allCommunes, placeAt, searchPlaces } from '../../apps/server/src/modules/places';
+import { allCommunes, placeAt, searchTowns } from '../../apps/server/src/modules/places';
+import { rowsOf } from './rows';
 import { score, type Score } from './score-sheet';
 
 type PlaceRow = Record<'query' | 'insee' | 'parent_insee' | 'name' | 'expect', string>;
 type BorderRow = Record<'name' | 'lat' | 'lng' | 'in_france', string>;
 
-function rowsOf<Row>(folder: string, file: string): Row[] {
-  return parse(readFileSync(join(folder, file)), { columns: true }) as Row[];
-}
-
 function foundWithin(count: number): (row: PlaceRow) => string | null {
   return ({ query, insee, parent_insee, name }) => {
-    const { places } = searchPlaces(query);
+    const { places } = searchTowns(query);
     const codes = places.slice(0, count).map(({ inseeCode }) => inseeCode);
     if (codes.includes(insee) || codes.includes(parent_insee)) return null;
     return `${query}: ${places[0]?.label ?? 'nothing'}, not ${name}`;
@@ -55,10 +49,10 @@ export function scorePlaces(folder: string): Score[] {
     score('Right commune first', 0.995, expecting('first'), foundWithin(1)),
     score('Right commune listed', 0.98, expecting('listed'), foundWithin(10)),
     score('Abroad recognised', 0.975, abroad, ({ query }) =>
-      searchPlaces(query).abroad ? null : query,
+      searchTowns(query).abroad ? null : query,
     ),
     score('France not refused', 1, french, ({ query }) =>
-      searchPlaces(query).abroad ? query : null,
+      searchTowns(query).abroad ? query : null,
     ),
     score('Border pins', 1, rowsOf<BorderRow>(folder, 'border-points.csv'), (row) =>
       String(isInFrance(row)) === row.in_france ? null : row.name,

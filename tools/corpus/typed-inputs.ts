@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { computeFee, isLargeSaving, negotiatedPriceUpTo, typedFields } from '@vigie/domain';
 import * as v from 'valibot';
-import { searchPlaces } from '../../apps/server/src/modules/places';
+import { searchTowns } from '../../apps/server/src/modules/places';
 import { score, type Score } from './score-sheet';
 
 interface Row {
@@ -32,7 +32,7 @@ function readsRightly({ field, typed, expect }: Row): boolean {
 }
 
 function findsAddress(typed: string, expect: Row['expect']): boolean {
-  const { places, abroad } = searchPlaces(typed);
+  const { places, abroad } = searchTowns(typed);
   const first: Record<string, unknown> | undefined = places[0];
   if (!first) return expect.error === (abroad ? 'france_only' : 'address_not_found');
   if (expect.error) return false;

@@ -58,6 +58,9 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   },
 }));
 
+jest.mock('react-native-get-location', () => ({ getCurrentPosition: jest.fn() }));
+jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
+
 // Jest lays nothing out, so the list is told that its window is a phone's.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const sized = (height) => () => ({ x: 0, y: 0, width: 393, height });

@@ -1,16 +1,25 @@
 import { demo } from './commands/demo';
+import { importAddressFiles } from './commands/import-addresses';
 import { serve } from './commands/serve';
 import { StartupError } from './infra/startup-error';
 
-const COMMANDS = new Map([
+/** One that keeps running answers with the way to stop it. */
+type Command = (
+  variables: NodeJS.ProcessEnv,
+  args: string[],
+) => Promise<(() => Promise<void>) | null>;
+
+const COMMANDS = new Map<string, Command>([
   ['demo', demo],
   ['serve', serve],
+  ['import-addresses', importAddressFiles],
 ]);
 
 const USAGE = `Usage: vigie <command>
 
-  demo    the trial: an embedded database with sample data, on this computer only
-  serve   the real service, on PostgreSQL`;
+  demo                     the trial: an embedded database with sample data, on this computer only
+  serve                    the real service, on PostgreSQL
+  import-addresses FILE…   load the official address files, for streets and house numbers`;
 
 function explain(error: unknown): unknown {
   if (error instanceof StartupError) return error.message;
@@ -21,7 +30,8 @@ function explain(error: unknown): unknown {
 try {
   const command = COMMANDS.get(process.argv[2] ?? '');
   if (!command) throw new StartupError(USAGE);
-  const stop = await command(process.env);
+  const stop = await command(process.env, process.argv.slice(3));
+  if (!stop) process.exit(0);
 
   // A terminal's Ctrl-C arrives twice: directly, and again from npm.
   let stopping: Promise<void> | undefined;

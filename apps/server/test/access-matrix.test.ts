@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { contract, toRequest } from '@vigie/api';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { useServer } from './harness';
-import { addBuyer, addPerson, addSpecialist } from './people';
+import { addBuyer, addPerson, addSpecialist, LE_HAVRE } from './people';
 import { bookingAt, SUMMARY } from './story';
 
 const vigie = useServer();
@@ -36,6 +36,9 @@ const INPUT = {
   code: 'admin.vin',
   kind: 'photo',
   language: 'fr',
+  slotStart: '2027-02-01T09:00:00.000Z',
+  location: { ...LE_HAVRE, street: null },
+  available: true,
 };
 
 async function refusalFor(endpoint, input, token) {

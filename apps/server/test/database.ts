@@ -3,7 +3,7 @@ import { openAsBlob } from 'node:fs';
 import pg from 'pg';
 import { inject } from 'vitest';
 import { openPglite } from '../src/infra/database/pglite';
-import { openPostgres } from '../src/infra/database/postgres';
+import { connectPostgres } from '../src/infra/database/postgres';
 
 export const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
@@ -20,6 +20,6 @@ export async function newPostgresDatabase() {
 }
 
 export async function newEngine(log) {
-  if (onPostgres) return openPostgres(await newPostgresDatabase(), log);
+  if (onPostgres) return connectPostgres(await newPostgresDatabase(), log);
   return openPglite({ loadDataDir: await openAsBlob(inject('emptyDatabase')) });
 }

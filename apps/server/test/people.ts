@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createUser } from '../src/modules/accounts';
+import { communeByCode } from '../src/modules/places';
 import { clientFor } from './harness';
 
 export const LE_HAVRE = { inseeCode: '76351', lat: 49.4935, lng: 0.1079 };
@@ -42,8 +43,8 @@ export async function addSpecialist(vigie, profile = {}) {
       radiusKm: 50,
       baseLat: 49.5066,
       baseLng: 0.1983,
-      baseInseeCode: '76341',
-      baseCommune: 'Harfleur',
+      commune: communeByCode('76341'),
+      mandateAcceptedAt: vigie.clock.now(),
       timeZone: 'Europe/Paris',
       weeklySlots: days.flatMap((day) => [10, 14].map((hour) => (day * 24 + hour) * 60)),
       siret: '00000000000000',

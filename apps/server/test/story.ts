@@ -8,6 +8,8 @@ const PEUGEOT = {
   year: 2018,
   fuel: 'petrol',
   gearbox: 'manual',
+  engine: null,
+  vin: null,
   mileageKm: null,
   plate: null,
   listingUrl: null,

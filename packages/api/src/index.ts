@@ -1,6 +1,7 @@
 export * from './client';
 export * from './contract';
 export { ClientKind, PostalAddress, Session, User } from './contract/accounts';
+export { Application, OwnProfile, type DocumentKind } from './contract/application';
 export * from './contract/booking';
 export { AnswerChange, Report, Revision, SavedAnswer } from './contract/inspections';
 export { Notification, NOTIFICATION_KINDS, type NotificationKind } from './contract/notifications';
@@ -9,7 +10,6 @@ export { Picture } from './contract/pictures';
 export { Place } from './contract/places';
 export { SamplePerson, Service } from './contract/service';
 export {
-  OwnProfile,
   Review,
   Slot,
   Specialist,

@@ -1,3 +1,4 @@
+export * from './agenda';
 export * from './car';
 export * from './checklist';
 export * from './distance';

@@ -25,3 +25,18 @@ export function publicName(person: { firstName: string; lastName: string }): str
   const initial = /\p{Lu}/u.exec(person.lastName) ?? /\p{L}/u.exec(person.lastName);
   return initial ? `${person.firstName} ${initial[0].toUpperCase()}.` : person.firstName;
 }
+
+interface Business {
+  siret: string;
+  legalName: string;
+}
+
+/** An approval is of one business: another SIRET or legal name is reviewed again. */
+export function statusAfterEdit(
+  before: (Business & { status: SpecialistStatus }) | undefined,
+  after: Business,
+): SpecialistStatus {
+  if (before?.status === 'suspended') return 'suspended';
+  const isSame = before?.siret === after.siret && before.legalName === after.legalName;
+  return isSame && before.status === 'approved' ? 'approved' : 'pending_review';
+}

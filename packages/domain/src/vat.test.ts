@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { vatIncluded, vatRateBp } from './vat';
+import { vatIncluded, vatNumberOf, vatRateBp } from './vat';
 
 it.each([
   ['76351', true, 2000],
@@ -23,4 +23,8 @@ it.each([
   [80_00, 0, 0],
 ])('a total of %i at %i bp holds %i of VAT', (total, rate, vat) => {
   expect(vatIncluded(total, rate)).toBe(vat);
+});
+
+it('works a VAT number out from a SIRET', () => {
+  expect(vatNumberOf('35600000000048')).toBe('FR39356000000');
 });

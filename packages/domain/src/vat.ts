@@ -15,3 +15,9 @@ export function vatIncluded(totalCents: number, rateBp: number): number {
   const gross = 10_000 + rateBp;
   return Math.floor((2 * totalCents * rateBp + gross) / (2 * gross));
 }
+
+/** A French VAT number is the SIREN behind a key that is worked out from it. */
+export function vatNumberOf(siret: string): string {
+  const siren = siret.slice(0, 9);
+  return `FR${String((12 + 3 * (Number(siren) % 97)) % 97).padStart(2, '0')}${siren}`;
+}

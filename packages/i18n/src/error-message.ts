@@ -1,5 +1,6 @@
 import { LIMITS } from '@vigie/domain';
 import type { TFunction } from 'i18next';
+import { fieldMessage } from './field-message';
 import type { Formatter } from './format';
 import { errors } from './messages';
 
@@ -10,9 +11,18 @@ export function errorMessage(
   t: TFunction,
   format: Formatter,
   error: Error & {
-    details?: { retryAfterSeconds?: number; rateBp?: number; negotiatedCents?: number };
+    details?: {
+      retryAfterSeconds?: number;
+      fields?: Record<string, string>;
+      rateBp?: number;
+      negotiatedCents?: number;
+    };
   },
 ): string {
+  // A form checks the same rules first, so what the server alone refuses is worth naming.
+  const [issue] = Object.values(error.details?.fields ?? {});
+  if (issue !== undefined && issue !== 'invalid') return fieldMessage(t, format, issue);
+
   const code = (error.message in errors.fr ? error.message : 'internal') as WordedError;
   const { retryAfterSeconds = 0, rateBp = 0, negotiatedCents = 0 } = error.details ?? {};
   return t(`errors.${code}`, {
@@ -25,6 +35,7 @@ export function errorMessage(
     megapixels: LIMITS.filePixels / 1e6,
     photosHere: LIMITS.photosPerCheckpoint,
     photos: LIMITS.photosPerReport,
+    proofs: LIMITS.proofs,
     scans: LIMITS.scannedPages,
   });
 }

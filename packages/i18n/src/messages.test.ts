@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@vigie/domain';
 import { describe, expect, it } from 'vitest';
 import { FINDINGS } from './checklist/findings';
 import { V1 } from './checklist/v1';
@@ -6,7 +7,12 @@ import * as areas from './messages';
 /** Every string under a `language` key, with the path that leads to it, that key left out. */
 function texts(node, language, path = [], inside = false) {
   if (typeof node === 'string') return inside ? [[path.join('.'), node]] : [];
-  return Object.entries(node).flatMap(([key, child]) =>
+  // Once a node has chosen a language, the other's branch is not looked into.
+  const entries =
+    !inside && language in node
+      ? Object.entries(node).filter(([key]) => !LANGUAGES.includes(key) || key === language)
+      : Object.entries(node);
+  return entries.flatMap(([key, child]) =>
     key === language && !inside
       ? texts(child, language, path, true)
       : texts(child, language, [...path, key], inside),

@@ -3,12 +3,14 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import Bell from 'lucide-react-native/icons/bell';
+import Calendar from 'lucide-react-native/icons/calendar';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Settings from 'lucide-react-native/icons/settings';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useAccount } from '../data';
 import { ActivityScreen, useInbox } from '../features/activity';
+import { AgendaScreen } from '../features/agenda';
 import { BuyerHomeScreen } from '../features/booking';
 import { JobsScreen } from '../features/jobs';
 import { SettingsScreen } from '../features/settings';
@@ -40,6 +42,13 @@ export function HomeTabs(): ReactNode {
         component={isBuyer ? BuyerHomeScreen : JobsScreen}
         options={isBuyer ? tab(t('shell.inspections'), CarFront) : tab(t('shell.jobs'), Wrench)}
       />
+      {!isBuyer && (
+        <Tabs.Screen
+          name="Agenda"
+          component={AgendaScreen}
+          options={tab(t('shell.agenda'), Calendar)}
+        />
+      )}
       <Tabs.Screen
         name="Activity"
         component={ActivityScreen}

@@ -6,10 +6,17 @@ import { BookingScreen, PriceScreen } from '../features/booking';
 import { DemoScreen } from '../features/demo';
 import { ChecklistScreen, OpinionScreen } from '../features/inspection';
 import { RequestButtons } from '../features/jobs';
+import { ApplyScreen, EditProfileScreen } from '../features/onboarding';
 import { CardScreen } from '../features/payment';
 import { ReportScreen } from '../features/report';
-import { ConfirmBookingScreen, NewRequestScreen, withCarRequest } from '../features/request';
-import { OfferScreen, ProfileScreen } from '../features/settings';
+import {
+  AddressScreen,
+  ConfirmBookingScreen,
+  NewRequestScreen,
+  RescheduleScreen,
+  withCarRequest,
+} from '../features/request';
+import { ProfileScreen } from '../features/settings';
 import { SpecialistScreen, SpecialistsScreen } from '../features/specialists';
 import { stackHeader } from '../ui';
 import { CrashBoundary } from './CrashBoundary';
@@ -18,6 +25,9 @@ import type { Routes } from './routes';
 
 const Root = createNativeStackNavigator<Routes>();
 const BARE = { headerShown: false };
+
+/** Opening another booking opens another screen, so that no form carries over. */
+const ofBooking = ({ params }: { params: { bookingId: string } }): string => params.bookingId;
 
 const SpecialistsForCar = withCarRequest<object>(SpecialistsScreen);
 const SpecialistForCar = withCarRequest(SpecialistScreen);
@@ -44,10 +54,11 @@ export function Screens({ user }: { user: User | undefined }): ReactNode {
         {user?.role && (
           <>
             <Root.Screen name="Home" component={HomeTabs} options={BARE} />
-            <Root.Screen name="Booking" getId={({ params }) => params.bookingId}>
+            <Root.Screen name="Booking" getId={ofBooking}>
               {({ route }) => <BookingScreen route={route} RequestButtons={RequestButtons} />}
             </Root.Screen>
             <Root.Screen name="Report" component={ReportScreen} />
+            <Root.Screen name="Reschedule" component={RescheduleScreen} getId={ofBooking} />
             <Root.Screen name="Profile" component={ProfileScreen} />
           </>
         )}
@@ -57,27 +68,21 @@ export function Screens({ user }: { user: User | undefined }): ReactNode {
             <Root.Screen name="Specialists" component={SpecialistsForCar} />
             <Root.Screen name="Specialist" component={SpecialistForCar} />
             <Root.Screen name="ConfirmBooking" component={ConfirmForCar} />
+            <Root.Screen name="Address" component={AddressScreen} getId={ofBooking} />
             <Root.Screen name="Card" component={CardScreen} />
           </>
         )}
         {user?.role === 'specialist' && (
           <>
+            <Root.Screen name="Checklist" component={ChecklistScreen} getId={ofBooking} />
+            <Root.Screen name="Opinion" component={OpinionScreen} getId={ofBooking} />
+            <Root.Screen name="Price" component={PriceScreen} getId={ofBooking} />
+            <Root.Screen name="Apply" component={ApplyScreen} />
             <Root.Screen
-              name="Checklist"
-              component={ChecklistScreen}
-              getId={({ params }) => params.bookingId}
+              name="EditProfile"
+              component={EditProfileScreen}
+              getId={({ params }) => params.step}
             />
-            <Root.Screen
-              name="Opinion"
-              component={OpinionScreen}
-              getId={({ params }) => params.bookingId}
-            />
-            <Root.Screen
-              name="Price"
-              component={PriceScreen}
-              getId={({ params }) => params.bookingId}
-            />
-            <Root.Screen name="Offer" component={OfferScreen} />
           </>
         )}
         <Root.Screen name="Demo" component={DemoScreen} />

@@ -1,9 +1,10 @@
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+import type { StepName } from '../features/onboarding';
 
 type OfBooking = { bookingId: string };
 type OfSpecialist = { specialistId: string };
 
-export type TabRoutes = Record<'Main' | 'Activity' | 'Settings', undefined>;
+export type TabRoutes = Record<'Main' | 'Agenda' | 'Activity' | 'Settings', undefined>;
 
 /** Features reach one another's screens through these names, and never by import. */
 export type Routes = {
@@ -19,7 +20,10 @@ export type Routes = {
   ConfirmBooking: OfSpecialist;
   Card: undefined;
   Profile: undefined;
-  Offer: undefined;
+  Apply: undefined;
+  EditProfile: { step: StepName };
+  Address: OfBooking;
+  Reschedule: OfBooking;
   Booking: OfBooking;
   Checklist: OfBooking;
   Opinion: OfBooking;
@@ -41,14 +45,17 @@ const PATHS = {
   SignIn: 'sign-in',
   ChooseRole: 'role',
   Demo: 'demo',
-  Home: { screens: { Main: '', Activity: 'activity', Settings: 'settings' } },
+  Home: { screens: { Main: '', Agenda: 'agenda', Activity: 'activity', Settings: 'settings' } },
   NewRequest: 'request',
   Specialists: 'specialists',
   Specialist: 'specialists/:specialistId',
   ConfirmBooking: 'specialists/:specialistId/book',
   Card: 'card',
   Profile: 'profile',
-  Offer: 'offer',
+  Apply: 'apply',
+  EditProfile: 'profile/:step',
+  Address: 'bookings/:bookingId/address',
+  Reschedule: 'bookings/:bookingId/slot',
   Booking: 'bookings/:bookingId',
   Checklist: 'bookings/:bookingId/checklist',
   Opinion: 'bookings/:bookingId/opinion',

@@ -1,7 +1,7 @@
 export { refetch } from './booking-cache';
 export { carName, useBooking, useBookings, useCan } from './bookings';
 export { CARD_KEY, useCard } from './card';
-export { useCommand, useDeviceWrite, useMove } from './command';
+export { useCommand, useDeviceWrite, useMove, type Command } from './command';
 export {
   AccountContext,
   DeviceContext,
@@ -21,3 +21,5 @@ export { RESULT_TONES, tallyOf } from './results';
 export { dealLines, dealOf, stageOf, toneOf, type Stage } from './stage';
 export { useDraft } from './drafts';
 export type { JobPicture } from './outbox/pictures';
+export { usePlaceSearch } from './places';
+export { pictureCopy } from './picture-copy';

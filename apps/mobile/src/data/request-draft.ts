@@ -3,6 +3,7 @@ import {
   chosen,
   FUELS,
   GEARBOXES,
+  LIMITS,
   optionalField,
   typedFields,
   yearUpTo,
@@ -23,6 +24,9 @@ const BLANK = {
   fuel: null as Fuel | null,
   gearbox: null as Gearbox | null,
   askingPrice: '',
+  engine: '',
+  vin: '',
+  questions: Array<string>(LIMITS.questions).fill(''),
   mileage: '',
   plate: '',
   listingUrl: '',
@@ -38,6 +42,7 @@ export interface CarRequest {
   vehicle: Vehicle;
   askingCents: number;
   seller: Seller;
+  questions: string[];
 }
 
 export function requestSchema(now: Date): v.GenericSchema<TypedRequest, CarRequest> {
@@ -51,18 +56,24 @@ export function requestSchema(now: Date): v.GenericSchema<TypedRequest, CarReque
       fuel: chosen(v.picklist(FUELS)),
       gearbox: chosen(v.picklist(GEARBOXES)),
       askingPrice: typedFields.askingPrice,
+      engine: optionalField(typedFields.line),
+      vin: optionalField(typedFields.vin),
+      questions: v.array(optionalField(typedFields.line)),
       mileage: optionalField(typedFields.mileage),
       plate: optionalField(typedFields.plate),
       listingUrl: typedFields.listingUrl,
       sellerName: optionalField(typedFields.name),
       sellerPhone: optionalField(typedFields.phone),
     }),
-    v.transform(({ place, street, askingPrice, sellerName, sellerPhone, mileage, ...car }) => ({
-      place: { ...place, street },
-      vehicle: { ...car, mileageKm: mileage },
-      askingCents: askingPrice,
-      seller: { name: sellerName, phone: sellerPhone },
-    })),
+    v.transform(
+      ({ place, street, askingPrice, sellerName, sellerPhone, mileage, questions, ...car }) => ({
+        place: { ...place, street },
+        vehicle: { ...car, mileageKm: mileage },
+        askingCents: askingPrice,
+        questions: questions.filter((question) => question !== null),
+        seller: { name: sellerName, phone: sellerPhone },
+      }),
+    ),
   );
 }
 
@@ -79,8 +90,8 @@ export class RequestDraft extends Stored<TypedRequest> {
   }
 
   /** To ask someone else about the same car. */
-  copy({ place, vehicle, askingCents, seller }: Booking, format: Formatter): void {
-    const { mileageKm, year, plate, listingUrl, ...car } = vehicle;
+  copy({ place, vehicle, askingCents, seller, questions }: Booking, format: Formatter): void {
+    const { mileageKm, year, engine, vin, plate, listingUrl, ...car } = vehicle;
     this.set({
       ...car,
       place,
@@ -88,6 +99,9 @@ export class RequestDraft extends Stored<TypedRequest> {
       year: String(year),
       askingPrice: format.typedMoney(askingCents),
       mileage: mileageKm === null ? '' : format.number(mileageKm),
+      engine: engine ?? '',
+      vin: vin ?? '',
+      questions: BLANK.questions.map((_, at) => questions[at] ?? ''),
       plate: plate ?? '',
       listingUrl: listingUrl ?? '',
       sellerName: seller.name ?? '',

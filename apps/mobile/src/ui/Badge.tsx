@@ -1,6 +1,6 @@
 import { radius, space, toneColors, type Tone } from '@vigie/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { Inline } from './layout';
 import { Text } from './Text';
 import { useColors, type Icon } from './theme';
@@ -23,7 +23,15 @@ export function Badge({ label, tone = 'neutral', icon: Glyph }: Props): ReactNod
   );
 }
 
-export function Avatar({ name, large }: { name: string; large?: boolean }): ReactNode {
+export function Avatar({
+  name,
+  uri,
+  large,
+}: {
+  name: string;
+  uri?: string | null;
+  large?: boolean;
+}): ReactNode {
   const initials = name.split(' ').map((word) => Array.from(word)[0] ?? '');
   const side = large ? 72 : 52;
   const shape = { width: side, height: side, backgroundColor: useColors().brandSoft };
@@ -32,6 +40,9 @@ export function Avatar({ name, large }: { name: string; large?: boolean }): Reac
       <Text color="brand" strong variant={large ? 'title' : 'body'} allowFontScaling={false}>
         {initials.slice(0, 1).concat(initials.slice(1).slice(-1)).join('')}
       </Text>
+      {uri ? (
+        <Image source={{ uri }} accessibilityIgnoresInvertColors style={StyleSheet.absoluteFill} />
+      ) : null}
     </View>
   );
 }
@@ -44,5 +55,10 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   label: { flexShrink: 1 },
-  avatar: { borderRadius: radius.capsule, alignItems: 'center', justifyContent: 'center' },
+  avatar: {
+    overflow: 'hidden',
+    borderRadius: radius.capsule,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

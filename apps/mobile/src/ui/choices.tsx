@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
+import { Field, type FieldProps } from './Field';
 import { Inline, Stack } from './layout';
 import { Text } from './Text';
 import { makeStyles, useColors } from './theme';
@@ -33,6 +34,40 @@ export function Chip({ label, checked, onPress, role = 'radio' }: ChoiceProps): 
   );
 }
 
+interface TogglesProps<Option> extends FieldProps {
+  options: readonly Option[];
+  labelOf: (option: Option) => string;
+  value: readonly Option[];
+  onChange: (value: Option[]) => void;
+}
+
+/** Any number of chips. What `value` holds beyond these options is left as it is. */
+export function Toggles<Option extends string | number>({
+  options,
+  labelOf,
+  value,
+  onChange,
+  ...field
+}: TogglesProps<Option>): ReactNode {
+  const toggled = (option: Option): Option[] =>
+    value.includes(option) ? value.filter((other) => other !== option) : [...value, option];
+  return (
+    <Field {...field}>
+      <Inline role="group" aria-label={field.label} gap="s" wrap>
+        {options.map((option) => (
+          <Chip
+            key={option}
+            role="checkbox"
+            label={labelOf(option)}
+            checked={value.includes(option)}
+            onPress={() => onChange(toggled(option))}
+          />
+        ))}
+      </Inline>
+    </Field>
+  );
+}
+
 const MARKS = { radio: [Circle, CircleCheck], checkbox: [Square, SquareCheck] } as const;
 
 export function Choice(props: ChoiceProps & { detail?: string }): ReactNode {
@@ -43,7 +78,10 @@ export function Choice(props: ChoiceProps & { detail?: string }): ReactNode {
     <Touchable role={role} aria-checked={checked} onPress={onPress} style={useStyles().choice}>
       <Mark size={24} color={checked ? colors.brand : colors.outline} />
       <Stack gap="none" grow>
-        <Text strong={detail !== undefined} variant={role === 'radio' ? 'body' : 'callout'}>
+        <Text
+          strong={detail !== undefined}
+          variant={role === 'radio' || detail ? 'body' : 'callout'}
+        >
           {label}
         </Text>
         {detail !== undefined && (

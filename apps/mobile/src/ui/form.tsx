@@ -11,9 +11,10 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { GenericSchema } from 'valibot';
-import { Chip } from './choices';
+import { Chip, Choice } from './choices';
 import { Field, type FieldProps } from './Field';
 import { Inline } from './layout';
+import { Notice } from './Notice';
 import { TextField, type TextFieldProps } from './TextField';
 import { useWords } from './words';
 
@@ -103,5 +104,26 @@ export function FormChips<Typed extends FieldValues, Values, Option extends stri
         ))}
       </Inline>
     </Field>
+  );
+}
+
+export function FormCheckbox<Typed extends FieldValues, Values>({
+  control,
+  name,
+  label,
+}: Binding<Typed, Values> & { label: string }): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  const error = useIssueWording()(fieldState.error?.message);
+  const checked = field.value === true;
+  return (
+    <>
+      <Choice
+        role="checkbox"
+        label={label}
+        checked={checked}
+        onPress={() => field.onChange(!checked)}
+      />
+      {error !== undefined && !checked && <Notice tone="defect" text={error} />}
+    </>
   );
 }

@@ -5,10 +5,17 @@ export { Button, IconButton } from './Button';
 export { Ledger, Tally } from './figures';
 export { Card, Section } from './Card';
 export { CarPicture } from './CarPicture';
-export { Chip, Choice, Segmented } from './choices';
+export { Chip, Choice, Segmented, Toggles } from './choices';
 export { Field } from './Field';
 export { OfflineNotice, useOnline } from './OfflineNotice';
-export { FormChips, FormField, useDraftForm, useIssueWording, useTypedForm } from './form';
+export {
+  FormCheckbox,
+  FormChips,
+  FormField,
+  useDraftForm,
+  useIssueWording,
+  useTypedForm,
+} from './form';
 export { Divider, Inline, Stack } from './layout';
 export { useNavigationTheme, useTabBar } from './navigation-look';
 export { ErrorNotice, Notice } from './Notice';
@@ -26,3 +33,6 @@ export { dotted, useWords } from './words';
 export { GLYPHS } from './glyphs';
 export { PictureViewer } from './PictureViewer';
 export { Thumbnail } from './Thumbnail';
+export { AddressFields, BILLING_ADDRESS } from './AddressFields';
+export { hasMap, MapFrame } from './MapFrame';
+export { PickField } from './PickField';

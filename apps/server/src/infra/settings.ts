@@ -11,6 +11,7 @@ export interface Settings {
   rateLimitFactor: number;
   platformShareBp: number;
   vatExemptionWording: string;
+  mapTiles: { url: string; credit: string } | null;
 }
 
 function whole(max: number, fallback: number): v.GenericSchema<string | undefined, number> {
@@ -28,6 +29,13 @@ const common = {
     v.pipe(v.string(), v.toNumber(POSITIVE), v.gtValue(0, POSITIVE)),
     '1',
   ),
+  MAP_TILES_URL: v.optional(
+    v.pipe(
+      v.string(),
+      v.regex(/^https:\/\/[\w.:-]+\/.*{z}/, 'must be like https://example.com/{z}/{x}/{y}.png'),
+    ),
+  ),
+  MAP_TILES_CREDIT: v.optional(v.string(), ''),
   PLATFORM_SHARE_BP: whole(10_000, 0),
   VAT_EXEMPTION_WORDING: v.optional(v.string(), 'TVA non applicable, art. 293 B du CGI'),
 };
@@ -71,6 +79,9 @@ export function settingsFrom(
 ): Settings {
   return {
     ...mode,
+    mapTiles: environment.MAP_TILES_URL
+      ? { url: environment.MAP_TILES_URL, credit: environment.MAP_TILES_CREDIT }
+      : null,
     webDir: environment.WEB_DIR,
     rateLimitFactor: environment.RATE_LIMIT_FACTOR,
     platformShareBp: environment.PLATFORM_SHARE_BP,

@@ -1,2 +1,2 @@
-export { prepareTrial } from './prepare-trial';
+export { resumeTrial, seedTrial } from './prepare-trial';
 export { trialRoutes } from './trial-routes';

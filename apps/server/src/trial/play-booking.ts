@@ -7,8 +7,8 @@ import { createBooking, enterPrice, plainMove } from '../modules/bookings';
 import { saveCard } from '../modules/cards';
 import { saveAnswers, submitReport } from '../modules/inspections';
 import { confirmPrice } from '../modules/payments';
-import { searchPlaces } from '../modules/places';
-import { getOwnProfile, listSlots } from '../modules/specialists';
+import { searchTowns } from '../modules/places';
+import { listSlots, requireOwnProfile } from '../modules/specialists';
 import type { Server } from '../server';
 import { sampleAnswers, SUMMARIES, type SampleCar } from './sample-cars';
 import { addSamplePictures } from './sample-pictures';
@@ -55,7 +55,14 @@ export async function playBooking(cast: Cast, car: SampleCar, today: Date): Prom
     });
     return;
   }
-  const report = { ...one, opinion, summary: SUMMARIES[opinion], answers, pictureIds };
+  const report = {
+    ...one,
+    opinion,
+    summary: SUMMARIES[opinion],
+    answers,
+    pictureIds,
+    replies: car.question ? [car.question[1]] : [],
+  };
   await later(98, (tx) => submitReport(tx, specialist, report));
   if (stage === 'reported') return;
 
@@ -72,13 +79,12 @@ export async function playBooking(cast: Cast, car: SampleCar, today: Date): Prom
 
 async function request(tx: Transaction, cast: Cast, car: SampleCar): Promise<Booking> {
   const { buyer, specialist } = cast;
-  const { profile } = await getOwnProfile(tx, specialist);
+  const profile = await requireOwnProfile(tx, specialist);
   const { slots } = await listSlots(tx, buyer, { specialistId: specialist.id });
   // A visit still to come is days away, so that it outlasts a first look at the trial.
   const slot = slots[car.daysAgo === 0 ? 9 : 0];
-  const [place] = searchPlaces(car.town).places;
-  if (!profile || !slot || !place)
-    throw new Error(`The sample car in ${car.town} cannot be booked`);
+  const [place] = searchTowns(car.town).places;
+  if (!slot || !place) throw new Error(`The sample car in ${car.town} cannot be booked`);
 
   return createBooking(tx, buyer, {
     specialistId: specialist.id,
@@ -88,6 +94,7 @@ async function request(tx: Transaction, cast: Cast, car: SampleCar): Promise<Boo
     location: { ...place, street: '8 allée de l’Exemple' },
     askingCents: car.askingCents,
     seller: { name: 'M. Durand (fictif)', phone: '+33639989998' },
+    questions: car.question ? [car.question[0]] : [],
     startEarly: true,
   });
 }

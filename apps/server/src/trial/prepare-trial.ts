@@ -7,15 +7,15 @@ import { playBooking } from './play-booking';
 import { SAMPLE_CARS } from './sample-cars';
 import { addSampleSpecialists } from './sample-specialists';
 
-/** Adds the sample data at the first start; afterwards, puts the clock back where it was left. */
-export async function prepareTrial(server: Server, clock: AdjustableClock): Promise<void> {
-  const { ctx } = server;
+/** Puts the clock back where it was left. False if the trial has yet to be seeded. */
+export async function resumeTrial({ ctx }: Server, clock: AdjustableClock): Promise<boolean> {
   const known = await ctx.db.selectFrom('trial').select('clockOffsetMs').executeTakeFirst();
-  if (known) {
-    clock.offsetMs = known.clockOffsetMs;
-    return;
-  }
+  clock.offsetMs = known?.clockOffsetMs ?? 0;
+  return known !== undefined;
+}
 
+export async function seedTrial(server: Server, clock: AdjustableClock): Promise<void> {
+  const { ctx } = server;
   const [specialistId = ''] = await ctx.transaction(addSampleSpecialists);
   const { id: buyerId } = await createUser(ctx, {
     firstName: 'Élise',

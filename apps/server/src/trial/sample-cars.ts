@@ -22,6 +22,7 @@ export interface SampleCar {
   opinion?: Opinion;
   negotiatedCents?: number;
   cardDeclines?: true;
+  question?: readonly [asked: string, reply: string];
 }
 
 function car(name: string, year: number, mileageKm: number, more: Partial<Vehicle> = {}): Vehicle {
@@ -33,6 +34,8 @@ function car(name: string, year: number, mileageKm: number, more: Partial<Vehicl
     mileageKm,
     fuel: 'petrol',
     gearbox: 'manual',
+    engine: null,
+    vin: null,
     plate: null,
     listingUrl: null,
     ...more,
@@ -93,12 +96,17 @@ export const SAMPLE_CARS: readonly SampleCar[] = [
     askingCents: 10_000_00,
     stage: 'priced',
     negotiatedCents: 9200_00,
+    question: [
+      'A-t-elle tracté une caravane ?',
+      'Aucune trace d’attelage, et l’embrayage est sain.',
+    ],
     daysAgo: 4,
   },
   {
     vehicle: car('Toyota Yaris', 2020, 47_000, { fuel: 'hybrid', gearbox: 'automatic' }),
     town: 'Sainte-Adresse',
     askingCents: 15_900_00,
+    question: ['A-t-elle servi de taxi ?', 'Rien ne l’indique.'],
     stage: 'inspecting',
     daysAgo: 1,
   },

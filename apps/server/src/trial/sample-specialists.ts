@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { after, DAY_MS } from '@vigie/domain';
+import { after, DAY_MS, vatNumberOf } from '@vigie/domain';
 import type { Transaction } from '../infra/context';
 import { createUser } from '../modules/accounts';
 import { allCommunes, communeOf } from '../modules/places';
@@ -10,6 +10,8 @@ type Commune = ReturnType<typeof allCommunes>[number];
 const SAMPLE_TOWN = '76351';
 /** Around Le Havre, where the sample bookings are. The first is the sample specialist's base. */
 const NEAR_SAMPLE_TOWN = ['76341', '76447', '76305', '76384', '14333'];
+/** Well formed, in a range that is not issued. */
+const SIRET = '00000001800002';
 const TOWNS_PER_DEPARTMENT = 3;
 const RATES_BP = [1000, 1200, 800, 1500, 1250, 900, 2000];
 const RADII_KM = [80, 60, 100, 50, 120];
@@ -43,7 +45,8 @@ export async function addSampleSpecialists(tx: Transaction): Promise<string[]> {
 }
 
 async function addSpecialist(tx: Transaction, base: Commune, index: number): Promise<string> {
-  const { postcode, label, timeZone } = communeOf(base);
+  const commune = communeOf(base);
+  const { postcode, label, timeZone } = commune;
   const firstName = index === 0 ? 'Karim' : pick(FIRST_NAMES, index - 1);
   const lastName = index === 0 ? 'Benali' : pick(LAST_NAMES, index - 1);
   const { id: userId } = await createUser(tx, {
@@ -71,16 +74,16 @@ async function addSpecialist(tx: Transaction, base: Commune, index: number): Pro
       radiusKm: pick(RADII_KM, index),
       baseLat: base.lat,
       baseLng: base.lng,
-      baseInseeCode: base.inseeCode,
-      baseCommune: label,
+      commune,
       timeZone,
       weeklySlots: days.flatMap((day) => pick(HOURS, index).map((hour) => (day * 24 + hour) * 60)),
       ratingSum: reviews.reduce((sum, { rating }) => sum + rating, 0),
       reviewCount: reviews.length,
-      siret: '00000000000000',
+      siret: SIRET,
+      mandateAcceptedAt: tx.clock.now(),
       legalName: `${firstName} ${lastName} (personne fictive)`,
       soleTrader: true,
-      vatNumber: index % 2 === 0 ? 'FR00000000000' : null,
+      vatNumber: index % 2 === 0 ? vatNumberOf(SIRET) : null,
       paymentAccountId: `local_${randomUUID()}`,
     })
     .execute();

@@ -6,6 +6,7 @@ import { route, type Route } from '../infra/http/route';
 import { refusal } from '../infra/refusal';
 import { openSession, readUser } from '../modules/accounts';
 import { getService } from '../modules/service';
+import { requireOwnProfile } from '../modules/specialists';
 import type { Server } from '../server';
 
 const RECENTLY_BOOKED = 3;
@@ -50,6 +51,16 @@ export function trialRoutes(server: Server, clock: AdjustableClock): Route[] {
         .where('identities.userId', 'is', null)
         .executeTakeFirstOrThrow(() => refusal('not_found'));
       return openSession(ctx, user, { kind: client, cookies });
+    }),
+
+    route(contract.approveOwnProfile, async (ctx, specialist) => {
+      await ctx.db
+        .updateTable('specialistProfiles')
+        .set({ status: 'approved' })
+        .where('userId', '=', specialist.id)
+        .where('status', '=', 'pending_review')
+        .execute();
+      return requireOwnProfile(ctx, specialist);
     }),
 
     route(contract.advanceClock, async (ctx, _caller, { hours }) => {

@@ -1,10 +1,17 @@
-import { NO_PURCHASE_REASONS, valueFields, WITHDRAWAL_REASONS } from '@vigie/domain';
+import { LIMITS, NO_PURCHASE_REASONS, valueFields, WITHDRAWAL_REASONS } from '@vigie/domain';
 import * as v from 'valibot';
 import { endpoint } from '../endpoint';
 import { Booking, Seller, Vehicle } from './booking';
+import { InseeCode } from './places';
 import { Id, Instant, nextCursor, paging, point } from './primitives';
 
 export const OneBooking = v.object({ bookingId: Id });
+
+export const Location = v.object({
+  inseeCode: InseeCode,
+  street: v.nullable(valueFields.line),
+  ...point,
+});
 
 /** What every move has in common: it happens once, and answers with the booking as it then is. */
 export const aMove = { method: 'POST', idempotent: true, output: Booking } as const;
@@ -21,11 +28,9 @@ export const bookings = {
       /** The rate that the buyer saw. */
       rateBp: valueFields.rateBp,
       vehicle: Vehicle,
-      location: v.object({
-        inseeCode: v.pipe(v.string(), v.regex(/^\d[\dAB]\d{3}$/)),
-        street: v.nullable(valueFields.line),
-        ...point,
-      }),
+      location: Location,
+      /** For the specialist to answer in the report. */
+      questions: v.optional(v.pipe(v.array(valueFields.line), v.maxLength(LIMITS.questions)), []),
       askingCents: valueFields.askingCents,
       seller: Seller,
       /** The buyer asks for the work to start within their 14 days to withdraw. */

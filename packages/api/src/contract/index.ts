@@ -1,4 +1,5 @@
 import { accounts } from './accounts';
+import { application } from './application';
 import { bookings } from './bookings';
 import { inspections } from './inspections';
 import { notifications } from './notifications';
@@ -7,10 +8,12 @@ import { pictures } from './pictures';
 import { places } from './places';
 import { service } from './service';
 import { specialists } from './specialists';
+import { visit } from './visit';
 
 /** Every endpoint, by the name that it has in the client and in OpenAPI. */
 export const contract = {
   ...accounts,
+  ...application,
   ...bookings,
   ...inspections,
   ...notifications,
@@ -19,5 +22,6 @@ export const contract = {
   ...places,
   ...service,
   ...specialists,
+  ...visit,
 };
 export type Contract = typeof contract;

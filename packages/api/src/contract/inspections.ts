@@ -44,6 +44,8 @@ const AnswerChanges = v.pipe(v.array(AnswerChange), v.maxLength(CHECKPOINT_COUNT
 export const Report = v.object({
   opinion: v.picklist(OPINIONS),
   summary: v.string(),
+  /** To the booking's questions, in their order. */
+  replies: v.array(v.string()),
   submittedAt: Instant,
   /** In the checklist's order. */
   answers: v.array(Answer),
@@ -89,6 +91,13 @@ export const inspections = {
       bookingId: Id,
       opinion: v.picklist(OPINIONS),
       summary: valueFields.summary,
+      replies: v.optional(
+        v.pipe(
+          v.array(v.pipe(valueFields.note, v.nonEmpty('required'))),
+          v.maxLength(LIMITS.questions),
+        ),
+        [],
+      ),
       answers: AnswerChanges,
       /** The report is refused unless each of these has arrived. */
       pictureIds: v.pipe(v.array(Id), v.maxLength(LIMITS.photosPerReport + LIMITS.scannedPages)),

@@ -3,6 +3,8 @@ import * as v from 'valibot';
 import { endpoint } from '../endpoint';
 import { point } from './primitives';
 
+export const InseeCode = v.pipe(v.string(), v.regex(/^\d[\dAB]\d{3}$/));
+
 export const Place = v.object({
   /** "Le Havre", "Paris 9e", "Lomme (Lille)". */
   label: v.string(),

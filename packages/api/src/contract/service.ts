@@ -2,12 +2,15 @@ import { ROLES } from '@vigie/domain';
 import * as v from 'valibot';
 import { endpoint } from '../endpoint';
 import { ClientKind, Session } from './accounts';
+import { OwnProfile } from './application';
 import { Id, Instant, Integer, Nothing } from './primitives';
 
 export const Service = v.object({
   trial: v.boolean(),
   /** The local payment provider is in use: no money moves. */
   testPayments: v.boolean(),
+  /** For the map in a browser. Without them it shows outlines alone. */
+  mapTiles: v.nullable(v.object({ url: v.string(), credit: v.string() })),
   /** Deadlines follow this clock, whatever the device's says. */
   now: Instant,
 });
@@ -48,6 +51,15 @@ export const service = {
     trialOnly: true,
     input: v.object({ userId: Id, client: ClientKind }),
     output: Session,
+  }),
+  approveOwnProfile: endpoint({
+    method: 'POST',
+    path: '/trial/approval',
+    summary: 'Approve one’s own application, as staff would',
+    access: 'specialist',
+    trialOnly: true,
+    input: Nothing,
+    output: OwnProfile,
   }),
   advanceClock: endpoint({
     method: 'POST',

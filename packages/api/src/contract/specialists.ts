@@ -1,7 +1,7 @@
-import { SPECIALIST_STATUSES, SPECIALTIES, valueFields } from '@vigie/domain';
+import { SPECIALTIES } from '@vigie/domain';
 import * as v from 'valibot';
 import { endpoint } from '../endpoint';
-import { Id, Instant, Integer, nextCursor, Nothing, pageSize, paging, point } from './primitives';
+import { Id, Instant, Integer, nextCursor, pageSize, paging, point } from './primitives';
 
 export const SPECIALIST_SORTS = ['distance', 'rating', 'rate'] as const;
 export type SpecialistSort = (typeof SPECIALIST_SORTS)[number];
@@ -13,8 +13,11 @@ export const SpecialistCard = v.object({
   id: Id,
   /** "Karim B." */
   name: v.string(),
+  /** A signed path, like a report's pictures. */
+  photoUrl: v.nullable(v.string()),
   /** A base is usually a home: other people get its commune and whole kilometres, no more. */
   commune: v.string(),
+  communeCentre: v.object(point),
   distanceKm: Integer,
   /** Null until the first review. */
   rating: v.nullable(v.number()),
@@ -43,14 +46,6 @@ export const Review = v.object({
   createdAt: Instant,
 });
 export type Review = v.InferOutput<typeof Review>;
-
-export const OwnProfile = v.object({
-  status: v.picklist(SPECIALIST_STATUSES),
-  commune: v.string(),
-  rateBp: Integer,
-  radiusKm: Integer,
-});
-export type OwnProfile = v.InferOutput<typeof OwnProfile>;
 
 export const specialists = {
   searchSpecialists: endpoint({
@@ -93,24 +88,5 @@ export const specialists = {
     access: 'signedIn',
     input: v.object({ specialistId: Id, ...paging }),
     output: v.object({ reviews: v.array(Review), nextCursor }),
-  }),
-  getOwnProfile: endpoint({
-    method: 'GET',
-    path: '/me/specialist',
-    summary: 'Read one’s own specialist profile, if there is one yet',
-    access: 'specialist',
-    input: Nothing,
-    output: v.object({ profile: v.nullable(OwnProfile) }),
-  }),
-  updateOwnProfile: endpoint({
-    method: 'PATCH',
-    path: '/me/specialist',
-    summary: 'Change one’s rate or radius; bookings already made keep their rate',
-    access: 'specialist',
-    input: v.object({
-      rateBp: v.optional(valueFields.rateBp),
-      radiusKm: v.optional(valueFields.radiusKm),
-    }),
-    output: OwnProfile,
   }),
 };

@@ -47,6 +47,8 @@ const LEGAL = `
   accepted         specialist proposeSlot          accepted
   accepted         specialist acceptSlot           accepted
   accepted         specialist refuseSlot           accepted
+  requested        buyer      giveAddress          requested
+  accepted         buyer      giveAddress          accepted
   accepted         buyer      proposeSlot          accepted
   accepted         buyer      acceptSlot           accepted
   accepted         buyer      refuseSlot           accepted

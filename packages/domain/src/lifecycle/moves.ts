@@ -61,6 +61,7 @@ export const MOVES = {
     guards: [coolingOff],
   },
 
+  giveAddress: { by: ['buyer'], from: ['requested', 'accepted'] },
   proposeSlot: { by: ['buyer', 'specialist'], from: ['accepted'] },
   acceptSlot: { by: ['buyer', 'specialist'], from: ['accepted'], guards: [proposedByTheOther] },
   refuseSlot: { by: ['buyer', 'specialist'], from: ['accepted'], guards: [proposedByTheOther] },

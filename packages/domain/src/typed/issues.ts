@@ -3,6 +3,10 @@ import * as v from 'valibot';
 /** Why a field is refused. A valibot issue's `message` is one of these, and `i18n` words it. */
 export type FieldIssue =
   | 'required'
+  | 'pick_one'
+  | 'must_accept'
+  | 'proof_needed'
+  | 'experience_too_high'
   | 'name_too_long'
   | 'line_too_long'
   | 'note_too_long'

@@ -45,8 +45,8 @@ export function readHundredths(typed: string, unit: RegExp): Read<number> {
   return value === null ? { issue: 'not_a_number' } : { value };
 }
 
-export function readKilometres(typed: string): Read<number> {
-  const read = readHundredths(typed, /(kms?|kilom[eè]t(re|er)s?)\.?$/);
+export function readWhole(typed: string, unit: RegExp): Read<number> {
+  const read = readHundredths(typed, unit);
   if ('issue' in read) return read;
   return read.value % 100 === 0 ? { value: read.value / 100 } : { issue: 'whole_number' };
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { reading, type Read } from './issues';
-import { readHundredths, readKilometres, readPrice, readYear } from './numbers';
+import { readHundredths, readPrice, readWhole, readYear } from './numbers';
 import { cleanText } from './text';
 import { valueFields } from './value-fields';
 
@@ -29,6 +29,9 @@ export function chosen<Value>(
   return v.nonNullable(v.nullable(schema), 'required');
 }
 
+const readKilometres = (typed: string): Read<number> =>
+  readWhole(typed, /(kms?|kilom[eè]t(re|er)s?)\.?$/);
+
 const { askingCents, negotiatedCents, rateBp, ...sameWhenTyped } = valueFields;
 
 /** From text as people type or paste it to the value that the API takes. */
@@ -39,6 +42,10 @@ export const typedFields = {
   commissionRate: numeric((typed) => readHundredths(typed, /(%|pour ?cent)$/), rateBp),
   radiusKm: numeric(readKilometres, valueFields.radiusKm),
   mileage: numeric(readKilometres, valueFields.mileage),
+  experienceYears: numeric(
+    (typed) => readWhole(typed, /(ans?|années?|years?)$/),
+    valueFields.experienceYears,
+  ),
   year: numeric(readYear, valueFields.year),
   listingUrl: optionalField(valueFields.listingUrl),
 };

@@ -53,6 +53,7 @@ export const valueFields = {
   radiusKm: between(LIMITS.radiusKm, 'radius_too_low', 'radius_too_high'),
   year: between(YEARS, 'year_too_low', 'year_too_high'),
   mileage: between(MILEAGE, 'not_a_number', 'mileage_too_high'),
+  experienceYears: between(LIMITS.experienceYears, 'not_a_number', 'experience_too_high'),
   phone: text(readPhone),
   siret: text(readSiret),
   plate: text(readPlate),

@@ -13,6 +13,12 @@ export interface DateFormats {
   day: (instant: Instant, zone?: string) => string;
   /** "10 h", "11 h 42" */
   time: (instant: Instant, zone?: string) => string;
+  /** The same, for minutes from midnight. */
+  timeOfDay: (minutes: number) => string;
+  /** "Samedi" */
+  weekday: (instant: Instant, zone?: string) => string;
+  /** "2027-01-09" */
+  localDay: (instant: Instant, zone?: string) => string;
   /** "Demain", "Sam.", or the date when it is more than a week away. */
   shortDay: (instant: Instant, zone: string, now: Date) => string;
   /** The time if it was today, else "4 janv." */
@@ -47,8 +53,12 @@ function pattern(
 const clock = pattern('en-GB', { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
 const calendar = pattern('en-GB', { day: '2-digit', month: '2-digit', year: 'numeric' });
 
+function localDay(instant: Instant, zone?: string): string {
+  return calendar(instant, zone).split('/').reverse().join('-');
+}
+
 function dayNumber(instant: Instant, zone?: string): number {
-  return Date.parse(calendar(instant, zone).split('/').reverse().join('-')) / DAY_MS;
+  return Date.parse(localDay(instant, zone)) / DAY_MS;
 }
 
 function capitalised(text: string): string {
@@ -84,6 +94,9 @@ export function dateFormats(language: Language): DateFormats {
     day: (instant, zone) => `${capitalised(weekday(instant, zone))} ${dayOfMonth(instant, zone)}`,
     time,
     daysAhead,
+    localDay,
+    timeOfDay: (minutes) => time(new Date(minutes * MINUTE_MS), 'UTC'),
+    weekday: (instant, zone) => capitalised(weekday(instant, zone)),
     shortDay: (instant, zone, now) => {
       const ahead = daysAhead(instant, zone, now);
       const inWeek = ahead >= 0 && ahead < 7;

@@ -14,6 +14,16 @@ export const activity = defineMessages({
       cancelled: 'L’inspection avec {{name}} est annulée.',
       no_purchase: 'La réservation se termine sans achat.',
     },
+    address: {
+      given: '{{name}} a précisé l’adresse de la voiture.',
+      beyond_radius:
+        'L’adresse donnée par {{name}} est hors de votre rayon. Vous pouvez vous désister.',
+    },
+    slot: {
+      proposed: '{{name}} propose un autre créneau.',
+      accepted: '{{name}} a accepté le nouveau créneau.',
+      refused: '{{name}} préfère garder le créneau prévu.',
+    },
     inspection: {
       started: '{{name}} a commencé l’inspection.',
     },
@@ -46,6 +56,15 @@ export const activity = defineMessages({
       expired: 'The request went unanswered, so it is declined.',
       cancelled: 'The inspection with {{name}} is cancelled.',
       no_purchase: 'The booking has ended with no purchase.',
+    },
+    address: {
+      given: '{{name}} has given the car’s address.',
+      beyond_radius: 'The address that {{name}} gave is outside your radius. You can withdraw.',
+    },
+    slot: {
+      proposed: '{{name}} proposes another slot.',
+      accepted: '{{name}} has accepted the new slot.',
+      refused: '{{name}} would rather keep the planned slot.',
     },
     inspection: {
       started: '{{name}} has started the inspection.',

@@ -24,6 +24,7 @@ export const common = defineMessages({
     next: 'Suivante',
     zoomIn: 'Agrandir',
     zoomOut: 'Réduire',
+    map: 'Carte',
   },
   en: {
     back: 'Back',
@@ -48,5 +49,6 @@ export const common = defineMessages({
     next: 'Next',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
+    map: 'Map',
   },
 });

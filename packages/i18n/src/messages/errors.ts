@@ -55,6 +55,9 @@ export const errors = defineMessages({
     too_many_scans: '{{scans}} pages numérisées au plus par rapport. Retirez-en une d’abord.',
     storage_full:
       'Nos serveurs manquent de place. Vos photos restent sur cet appareil et partiront plus tard.',
+    camera_denied: 'Vigie n’a pas accès à l’appareil photo. Choisissez dans la photothèque.',
+    too_many_proofs:
+      '{{proofs}} justificatifs au plus : les pages suivantes n’ont pas été gardées.',
     camera_failed:
       'L’appareil photo n’a pas répondu. Réessayez, ou choisissez dans la photothèque.',
   },
@@ -112,6 +115,8 @@ export const errors = defineMessages({
     too_many_scans: 'At most {{scans}} scanned pages in a report. Remove one first.',
     storage_full:
       'Our servers are short of room. Your photos stay on this device and will be sent later.',
+    camera_denied: 'Vigie cannot use the camera. Choose from the photo library.',
+    too_many_proofs: 'At most {{proofs}} proofs: the pages after those were not kept.',
     camera_failed: 'The camera did not respond. Try again, or choose from the photo library.',
   },
 });

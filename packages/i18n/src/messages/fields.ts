@@ -4,6 +4,10 @@ export const fields = defineMessages({
   fr: {
     invalid: 'Vérifiez ce champ.',
     required: 'Ce champ est nécessaire.',
+    pick_one: 'Choisissez-en au moins un.',
+    must_accept: 'Cochez cette case pour continuer.',
+    proof_needed: 'Ajoutez au moins un justificatif.',
+    experience_too_high: 'Indiquez un nombre d’années, et non une date.',
     name_too_long: '{{name}} caractères au plus.',
     line_too_long: '{{line}} caractères au plus.',
     note_too_long: '{{note}} caractères au plus.',
@@ -50,6 +54,10 @@ export const fields = defineMessages({
   en: {
     invalid: 'Check this field.',
     required: 'This is needed.',
+    pick_one: 'Choose at least one.',
+    must_accept: 'Tick this box to continue.',
+    proof_needed: 'Add at least one proof.',
+    experience_too_high: 'Enter a number of years, not a date.',
     name_too_long: 'At most {{name}} characters.',
     line_too_long: 'At most {{line}} characters.',
     note_too_long: 'At most {{note}} characters.',

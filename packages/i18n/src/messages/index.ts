@@ -1,4 +1,5 @@
 export { activity } from './activity';
+export { agenda } from './agenda';
 export { auth } from './auth';
 export { booking } from './booking';
 export { car } from './car';
@@ -9,6 +10,7 @@ export { fields } from './fields';
 export { inspection } from './inspection';
 export { jobs } from './jobs';
 export { money } from './money';
+export { onboarding } from './onboarding';
 export { payment } from './payment';
 export { report } from './report';
 export { request } from './request';

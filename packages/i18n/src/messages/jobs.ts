@@ -5,7 +5,30 @@ export const jobs = defineMessages({
     title: 'Missions',
     empty: 'Aucune demande à proximité.',
     emptyText: 'Dès qu’un acheteur vous choisit, sa demande s’affiche ici.',
-    noProfile: 'Vous n’avez pas encore de profil : les acheteurs ne vous voient pas.',
+    standing: {
+      none: {
+        title: 'Créez votre profil',
+        text: 'Sept étapes, environ cinq minutes. Gardez votre SIRET et un diplôme sous la main.',
+      },
+      pending_review: {
+        title: 'Votre dossier est à l’étude',
+        text: 'Nous vérifions votre SIRET et vos justificatifs. Une fois votre profil validé, les acheteurs vous verront et leurs demandes arriveront ici.',
+      },
+      rejected: {
+        title: 'Votre dossier n’a pas été retenu',
+        text: 'Corrigez-le, puis renvoyez-le.',
+      },
+      suspended: {
+        title: 'Votre profil est suspendu',
+        text: 'Les acheteurs ne vous voient plus.',
+      },
+      paused: {
+        title: 'Vous êtes en pause',
+        text: 'Les acheteurs ne vous voient pas. Reprenez depuis l’agenda.',
+      },
+    },
+    apply: 'Remplir mon dossier',
+    approveDemo: 'Démo : valider mon dossier',
     requests_one: 'Nouvelle demande',
     requests_other: 'Nouvelles demandes',
     today: 'Aujourd’hui',
@@ -31,7 +54,30 @@ export const jobs = defineMessages({
     title: 'Jobs',
     empty: 'No requests nearby.',
     emptyText: 'As soon as a buyer chooses you, their request shows here.',
-    noProfile: 'You have no profile yet, so buyers cannot see you.',
+    standing: {
+      none: {
+        title: 'Create your profile',
+        text: 'Seven steps, about five minutes. Have your SIRET and a qualification to hand.',
+      },
+      pending_review: {
+        title: 'Your application is being reviewed',
+        text: 'We are checking your SIRET and your proofs. Once your profile is approved, buyers will see you and their requests will arrive here.',
+      },
+      rejected: {
+        title: 'Your application was not accepted',
+        text: 'Correct it, then send it again.',
+      },
+      suspended: {
+        title: 'Your profile is suspended',
+        text: 'Buyers can no longer see you.',
+      },
+      paused: {
+        title: 'You have paused',
+        text: 'Buyers cannot see you. Resume from the agenda.',
+      },
+    },
+    apply: 'Fill in my application',
+    approveDemo: 'Demo: approve my application',
     requests_one: 'New request',
     requests_other: 'New requests',
     today: 'Today',

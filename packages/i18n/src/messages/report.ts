@@ -17,6 +17,7 @@ export const report = defineMessages({
       'La voiture est examinée un jour donné, sans démontage. L’intérieur du moteur, de la boîte et de la batterie, un défaut masqué ou une panne à venir peuvent échapper à cet examen. Ce rapport ne remplace pas le contrôle technique et n’estime pas la valeur de la voiture.',
     signed: '{{name}}, le {{date}}',
     findings: 'Constats',
+    questions: 'Questions de l’acheteur',
     scans: 'Documents numérisés',
     papersLeftOut:
       'Les papiers de la voiture portent le nom et l’adresse du vendeur : ils ne figurent pas dans cette copie.',
@@ -44,6 +45,7 @@ export const report = defineMessages({
       'The car is examined on one day, with nothing taken apart. The inside of the engine, gearbox and battery, a concealed fault or a breakdown to come can escape it. This report does not replace the contrôle technique, and does not put a value on the car.',
     signed: '{{name}}, on {{date}}',
     findings: 'Findings',
+    questions: 'The buyer’s questions',
     scans: 'Scanned papers',
     papersLeftOut:
       'The car’s papers bear the seller’s name and address, so they are left out of this copy.',

@@ -5,6 +5,10 @@ export const specialists = defineMessages({
     title: 'Spécialistes',
     found_one: '{{count}} se déplace {{place}} pour cette {{car}}',
     found_other: '{{count}} se déplacent {{place}} pour cette {{car}}',
+    showMap: 'Voir la carte',
+    showList: 'Voir la liste',
+    car: 'La voiture',
+    mapHint: 'Touchez un repère. Chacun marque une commune, pas une adresse.',
     sortBy: 'Trier par',
     sort: {
       distance: 'Distance',
@@ -47,6 +51,10 @@ export const specialists = defineMessages({
     title: 'Specialists',
     found_one: '{{count}} comes to see this {{car}} {{place}}',
     found_other: '{{count}} come to see this {{car}} {{place}}',
+    showMap: 'Show the map',
+    showList: 'Show the list',
+    car: 'The car',
+    mapHint: 'Tap a pin. Each marks a town, not an address.',
     sortBy: 'Sort by',
     sort: {
       distance: 'Distance',

@@ -12,6 +12,7 @@ export type Write = { bookingId: string } & (
       kind: 'submit';
       opinion: Opinion;
       summary: string;
+      replies: string[];
       answers: AnswerChange[];
       pictureIds: string[];
     }

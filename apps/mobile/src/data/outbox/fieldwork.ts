@@ -55,7 +55,7 @@ export class Fieldwork {
   submit(
     bookingId: string,
     codes: readonly string[],
-    report: { opinion: Opinion; summary: string },
+    report: { opinion: Opinion; summary: string; replies: string[] },
   ): void {
     this.outbox.add({
       ...report,
@@ -97,9 +97,9 @@ export class Fieldwork {
             return booking;
           });
       case 'submit': {
-        const { opinion, summary, answers, pictureIds } = entry;
+        const { opinion, summary, replies, answers, pictureIds } = entry;
         return api.submitReport(
-          { bookingId, opinion, summary, answers, pictureIds },
+          { bookingId, opinion, summary, replies, answers, pictureIds },
           { idempotencyKey },
         );
       }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ApiError, type Booking } from '@vigie/api';
+import { isOpen } from '@vigie/domain';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -29,6 +30,12 @@ export const Alerts = observer(function Alerts({ booking }: { booking: Booking }
       {refused && <ErrorNotice error={new ApiError(refused)} />}
       {entries.some((entry) => !entry.refused) && (
         <Notice icon={CloudUpload} text={t('common.pending')} />
+      )}
+      {booking.beyondRadius && isOpen(status) && (
+        <Notice
+          tone="warning"
+          text={t('booking.beyondRadius', { name: booking.specialist.firstName })}
+        />
       )}
       {endReason && <Notice text={dotted(t(`booking.reasons.${endReason}`), booking.endNote)} />}
       {hasWork && (

@@ -27,6 +27,7 @@ import { Alerts } from './Alerts';
 import { BuyerActions } from './BuyerActions';
 import { Documents } from './Documents';
 import { PricePanel } from './PricePanel';
+import { Proposal } from './Proposal';
 import { SpecialistActions } from './SpecialistActions';
 import { Timeline } from './Timeline';
 import { useNextStep } from './use-next-step';
@@ -63,6 +64,7 @@ export const BookingScreen = observer(function BookingScreen({
       <NextStep booking={booking} />
       <OfflineNotice />
       <Alerts booking={booking} />
+      <Proposal booking={booking} />
       <PlayTheSpecialist booking={booking} />
       {deal && <PricePanel deal={deal} booking={booking} />}
       <Documents booking={booking} />

@@ -1,14 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Booking } from '@vigie/api';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CarFront from 'lucide-react-native/icons/car-front';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import Phone from 'lucide-react-native/icons/phone';
 import Tag from 'lucide-react-native/icons/tag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { carName } from '../../data';
+import { carName, useCan } from '../../data';
 import { dotted, Row, Rows, Section, Text, useWords } from '../../ui';
 import { useOtherParty } from './use-next-step';
 
@@ -20,6 +22,9 @@ function opening(url: string | null): (() => unknown) | undefined {
 export function Visit({ booking }: { booking: Booking }): ReactNode {
   const { t, format } = useWords();
   const { vehicle, place, seller } = booking;
+  const navigation = useNavigation();
+  const can = useCan(booking);
+  const one = { bookingId: booking.id };
   const other = useOtherParty(booking);
   const otherRole = other === booking.buyer ? 'buyer' : 'specialist';
   const phone = (number: string | null): string | null => number && format.phone(number);
@@ -27,11 +32,23 @@ export function Visit({ booking }: { booking: Booking }): ReactNode {
   return (
     <Section title={t('booking.visit')}>
       <Rows>
-        <Row icon={Calendar} title={format.slot(booking.slot.start, place)} />
+        <Row
+          icon={Calendar}
+          title={format.slot(booking.slot.start, place)}
+          {...(can('proposeSlot') && {
+            detail: t('booking.proposeSlot'),
+            onPress: () => navigation.navigate('Reschedule', one),
+          })}
+        />
         <Row
           icon={MapPin}
           title={place.label}
-          detail={dotted(place.street, place.postcode, format.distance(booking.distanceKm))}
+          detail={dotted(
+            place.street ?? (can('giveAddress') && t('booking.giveAddress')),
+            place.postcode,
+            format.distance(booking.distanceKm),
+          )}
+          onPress={can('giveAddress') ? () => navigation.navigate('Address', one) : undefined}
         />
         <Row
           icon={CarFront}
@@ -40,7 +57,9 @@ export function Visit({ booking }: { booking: Booking }): ReactNode {
             t(`car.fuel.${vehicle.fuel}`),
             t(`car.gearbox.${vehicle.gearbox}`),
             vehicle.mileageKm !== null && format.km(vehicle.mileageKm),
+            vehicle.engine,
             vehicle.plate,
+            vehicle.vin,
           )}
         />
         <Row
@@ -60,6 +79,13 @@ export function Visit({ booking }: { booking: Booking }): ReactNode {
             title={seller.name ?? t('booking.seller')}
             detail={dotted(seller.name && t('booking.seller'), phone(seller.phone))}
             onPress={opening(seller.phone && `tel:${seller.phone}`)}
+          />
+        )}
+        {booking.questions.length > 0 && (
+          <Row
+            icon={MessageCircleQuestionMark}
+            title={t('booking.questions')}
+            detail={booking.questions.join('\n')}
           />
         )}
         {vehicle.listingUrl !== null && (

@@ -17,6 +17,7 @@ import {
   Notice,
   Rows,
   Screen,
+  Section,
   Tally,
   Text,
   useDraftForm,
@@ -25,7 +26,11 @@ import {
 } from '../../ui';
 import { useInspection } from './inspection';
 
-const Form = v.object({ opinion: chosen(v.picklist(OPINIONS)), summary: typedFields.summary });
+const Form = v.object({
+  opinion: chosen(v.picklist(OPINIONS)),
+  summary: typedFields.summary,
+  replies: v.array(v.pipe(typedFields.note, v.nonEmpty('required'))),
+});
 
 export const OpinionScreen = observer(function OpinionScreen({
   route,
@@ -51,6 +56,7 @@ const OpinionForm = observer(function OpinionForm({ booking }: { booking: Bookin
   const draft = useDraft(`opinion/${bookingId}`, {
     opinion: refused?.opinion ?? null,
     summary: refused?.summary ?? '',
+    replies: refused?.replies ?? booking.questions.map(() => ''),
   });
   const { control, handleSubmit, discardDraft } = useDraftForm(draft, Form);
   const { field, fieldState } = useController({ control, name: 'opinion' });
@@ -109,6 +115,19 @@ const OpinionForm = observer(function OpinionForm({ booking }: { booking: Bookin
         hint={t('inspection.opinion.summaryHint', { min: LIMITS.summary.min })}
         multiline
       />
+      {booking.questions.length > 0 && (
+        <Section title={t('report.questions')}>
+          {booking.questions.map((question, at) => (
+            <FormField
+              key={at}
+              control={control}
+              name={`replies.${at}`}
+              label={question}
+              multiline
+            />
+          ))}
+        </Section>
+      )}
     </Screen>
   );
 });

@@ -8,7 +8,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { compareStructural, computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactNode } from 'react';
-import type { JobPicture } from '../../data';
+import { pictureCopy, type JobPicture } from '../../data';
 import { serverAddress } from '../../platform/server-address';
 import {
   Button,
@@ -37,12 +37,7 @@ function usePicturesOf(
     [inspection, point],
   ).get();
   const copies = useQueries({
-    queries: pictures.map(({ id }) => ({
-      queryKey: ['picture-file', id],
-      queryFn: () => inspection.fieldwork.pictures.files.uri(id),
-      networkMode: 'always' as const,
-      staleTime: Infinity,
-    })),
+    queries: pictures.map(({ id }) => pictureCopy(inspection.fieldwork.pictures.files, id)),
   });
   const caption = wording.checkpoint(point).label;
   return pictures.map((picture, at) => {

@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Checkpoint } from '@vigie/domain';
+import { AccessibilityInfo } from 'react-native';
 
 const MOST_JUMPS = 8;
 
@@ -19,7 +20,7 @@ export async function bringIntoView(
     const offset = Math.max(0, row.y - Math.max(0, height - row.height) / 2);
 
     if (Math.abs(offset - list.getAbsoluteLastScrollOffset()) < height) {
-      list.scrollToOffset({ offset, animated: true });
+      list.scrollToOffset({ offset, animated: !(await AccessibilityInfo.isReduceMotionEnabled()) });
       return;
     }
     // In a browser, a scroll is animated unless it says otherwise.

@@ -2,7 +2,7 @@ import type { Booking } from '@vigie/api';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useBookings, useNow, useOwnProfile } from '../../data';
+import { useBookings, useNow } from '../../data';
 import {
   Awaiting,
   Button,
@@ -15,6 +15,7 @@ import {
 } from '../../ui';
 import { JobTile, PastJobRow } from './JobTile';
 import { RequestTile } from './RequestTile';
+import { Standing } from './Standing';
 
 const GROUPS = ['requests', 'today', 'upcoming', 'negotiations'] as const;
 
@@ -22,7 +23,6 @@ export const JobsScreen = observer(function JobsScreen(): ReactNode {
   const { t, format } = useWords();
   const now = useNow();
   const { open, ended, query, refresh, showMore } = useBookings();
-  const hasNoProfile = useOwnProfile().data?.profile === null;
 
   function groupOf({ status, slot, place, opinion }: Booking): (typeof GROUPS)[number] {
     if (status === 'requested') return 'requests';
@@ -39,13 +39,10 @@ export const JobsScreen = observer(function JobsScreen(): ReactNode {
   return (
     <Screen large title={t('jobs.title')} onRefresh={refresh}>
       <OfflineNotice />
+      <Standing />
       {!open && <Awaiting request={query} />}
       {open?.length === 0 && (
-        <EmptyState
-          icon={Wrench}
-          title={t('jobs.empty')}
-          text={t(hasNoProfile ? 'jobs.noProfile' : 'jobs.emptyText')}
-        />
+        <EmptyState icon={Wrench} title={t('jobs.empty')} text={t('jobs.emptyText')} />
       )}
       {groups
         .filter(({ jobs }) => jobs.length > 0)

@@ -11,6 +11,7 @@ import {
   Card,
   Divider,
   dotted,
+  Row,
   Rows,
   Screen,
   Section,
@@ -75,6 +76,15 @@ export const ReportScreen = observer(function ReportScreen({
                 <LineRow key={line.code} line={line} />
               ))}
             </Card>
+          </Section>
+        )}
+        {booking.questions.length > 0 && (
+          <Section title={t('report.questions')}>
+            <Rows>
+              {booking.questions.map((question, at) => (
+                <Row key={at} title={question} detail={report.replies[at]} />
+              ))}
+            </Rows>
           </Section>
         )}
         <Section title={t('report.allPoints')}>

@@ -1,16 +1,37 @@
+import { suggestMakes, suggestModels } from '@vigie/catalogue';
 import { FUELS, GEARBOXES, typedFields } from '@vigie/domain';
 import type { ReactNode } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 import type { CarRequest, TypedRequest } from '../../data';
-import { FormChips, FormField, Inline, Section, useWords } from '../../ui';
+import { Chip, FormChips, FormField, Inline, useWords } from '../../ui';
 
-type Props = { control: Control<TypedRequest, unknown, CarRequest> };
+const SUGGESTED = 6;
 
-export function CarFields({ control }: Props): ReactNode {
+type Form = UseFormReturn<TypedRequest, unknown, CarRequest>;
+
+export function CarFields({ form }: { form: Form }): ReactNode {
   const { t, format } = useWords();
-  const [fuel, typedPrice] = useWatch({ control, name: ['fuel', 'askingPrice'] });
+  const { control } = form;
+  const [make, model, typedYear, fuel, typedPrice] = useWatch({
+    control,
+    name: ['make', 'model', 'year', 'fuel', 'askingPrice'],
+  });
+  const year = v.safeParse(typedFields.year, typedYear);
   const price = v.safeParse(typedFields.askingPrice, typedPrice);
+
+  // The catalogue only suggests: whatever is typed stands.
+  const makes = suggestMakes(make);
+  const field = makes.includes(make) || makes.length === 0 || model !== '' ? 'model' : 'make';
+  const names =
+    field === 'make' ? makes : suggestModels(make, model, year.success ? year.output : undefined);
+  const pick = (name: string): void => {
+    if (field === 'model' && makes[0]) form.setValue('make', makes[0]);
+    form.setValue(field, name, { shouldValidate: true });
+    form.setFocus(field === 'make' ? 'model' : 'year');
+  };
+
   return (
     <>
       <Inline align="flex-start">
@@ -31,6 +52,13 @@ export function CarFields({ control }: Props): ReactNode {
           autoCorrect={false}
         />
       </Inline>
+      {names.length > 0 && !names.includes(model) && (
+        <Inline role="radiogroup" aria-label={t('request.suggestions')} gap="s" wrap>
+          {names.slice(0, SUGGESTED).map((name) => (
+            <Chip key={name} label={name} checked={false} onPress={() => pick(name)} />
+          ))}
+        </Inline>
+      )}
       <Inline align="flex-start">
         <FormField
           grow
@@ -70,53 +98,5 @@ export function CarFields({ control }: Props): ReactNode {
         />
       )}
     </>
-  );
-}
-
-export function OptionalFields({ control }: Props): ReactNode {
-  const { t } = useWords();
-  return (
-    <Section title={t('request.extras')}>
-      <Inline align="flex-start">
-        <FormField
-          grow
-          control={control}
-          name="mileage"
-          label={t('request.mileage')}
-          suffix="km"
-          inputMode="numeric"
-        />
-        <FormField
-          grow
-          control={control}
-          name="plate"
-          label={t('request.plate')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-      </Inline>
-      <FormField
-        control={control}
-        name="listingUrl"
-        label={t('request.listingUrl')}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <FormField
-        control={control}
-        name="sellerName"
-        label={t('request.sellerName')}
-        autoComplete="off"
-      />
-      <FormField
-        control={control}
-        name="sellerPhone"
-        label={t('request.sellerPhone')}
-        hint={t('request.sellerHint')}
-        inputMode="tel"
-        autoComplete="off"
-      />
-    </Section>
   );
 }

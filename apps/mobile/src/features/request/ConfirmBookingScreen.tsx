@@ -33,7 +33,7 @@ export const ConfirmBookingScreen = observer(function ConfirmBookingScreen({
   request,
 }: Props): ReactNode {
   const { specialistId } = route.params;
-  const { place, vehicle, askingCents, seller } = request;
+  const { place, vehicle, askingCents, seller, questions } = request;
   const { t } = useWords();
   const { api, requestDraft, user } = useAccount();
   const navigation = useNavigation();
@@ -75,6 +75,7 @@ export const ConfirmBookingScreen = observer(function ConfirmBookingScreen({
       location: place,
       askingCents,
       seller,
+      questions,
       startEarly: true,
     });
     if (!booking) return;

@@ -4,7 +4,8 @@ import { useEffect, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { requestSchema, useAccount, useDeviceWrite, useNow } from '../../data';
 import { Button, ErrorNotice, FormField, Screen, Text, useDraftForm, useWords } from '../../ui';
-import { CarFields, OptionalFields } from './CarFields';
+import { CarFields } from './CarFields';
+import { OptionalFields } from './OptionalFields';
 import { PlaceField } from './PlaceField';
 
 export function NewRequestScreen(): ReactNode {
@@ -12,10 +13,8 @@ export function NewRequestScreen(): ReactNode {
   const { requestDraft } = useAccount();
   const navigation = useNavigation();
   const { write, error } = useDeviceWrite();
-  const { control, handleSubmit, setValue, getValues, formState } = useDraftForm(
-    requestDraft,
-    requestSchema(useNow()),
-  );
+  const form = useDraftForm(requestDraft, requestSchema(useNow()));
+  const { control, handleSubmit, setValue, getValues, formState } = form;
   const { field: place, fieldState } = useController({ control, name: 'place' });
 
   // An electric car has no gearbox to ask about.
@@ -27,6 +26,7 @@ export function NewRequestScreen(): ReactNode {
   const choosePlace = (chosen: Place | null): void => {
     place.onChange(chosen);
     if (chosen?.street) setValue('street', chosen.street);
+    if (chosen && getValues('make') === '') form.setFocus('make');
   };
 
   const footer = (
@@ -49,6 +49,7 @@ export function NewRequestScreen(): ReactNode {
     <Screen large title={t('request.title')} subtitle={t('request.lead')} footer={footer}>
       <PlaceField
         ref={place.ref}
+        autoFocus
         place={place.value}
         onChange={choosePlace}
         missing={fieldState.invalid}
@@ -62,7 +63,7 @@ export function NewRequestScreen(): ReactNode {
           autoComplete="off"
         />
       )}
-      <CarFields control={control} />
+      <CarFields form={form} />
       <OptionalFields control={control} />
     </Screen>
   );

@@ -1,100 +1,77 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { Place } from '@vigie/api';
-import { LIMITS } from '@vigie/domain';
-import { errorMessage, fieldMessage } from '@vigie/i18n';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Map from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
-import { publicApi } from '../../data';
+import { publicApi, useCommand, usePlaceSearch } from '../../data';
+import { currentLocation } from '../../platform/location';
 import {
-  dotted,
-  Field,
-  Row,
-  Rows,
+  Button,
+  ErrorNotice,
+  Notice,
+  hasMap,
+  PickField,
   Stack,
-  Text,
-  TextField,
   useWords,
   type TextFieldProps,
 } from '../../ui';
+import { PinSheet } from './PinSheet';
 
-interface Props {
+interface Props extends Pick<TextFieldProps, 'ref' | 'autoFocus'> {
   place: Place | null;
   onChange: (place: Place | null) => void;
   /** The form was sent without a place. */
   missing: boolean;
-  ref: TextFieldProps['ref'];
 }
 
-export function PlaceField({ place, onChange, missing, ref }: Props): ReactNode {
-  const { t, format } = useWords();
-  const [typed, setTyped] = useState('');
-  const q = typed.trim();
-  const search = useQuery({
-    queryKey: ['places', q],
-    queryFn: ({ signal }) => publicApi.searchPlaces({ q }, { signal }),
-    enabled: q !== '' && q.length <= LIMITS.addressLine,
-    placeholderData: keepPreviousData,
-    staleTime: Infinity,
+export function PlaceField({ place, onChange, missing, ...input }: Props): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const search = usePlaceSearch(words, missing);
+  const [pinning, setPinning] = useState(false);
+  const [unlocated, setUnlocated] = useState(false);
+  const locate = useCommand(async () => {
+    const point = await currentLocation();
+    setUnlocated(point === null);
+    if (point) onChange(await publicApi.getPlaceAt(point));
   });
 
-  if (place) {
-    return (
-      <Field label={t('request.where')}>
-        <Rows>
-          <Row
-            icon={MapPin}
-            title={place.label}
-            detail={dotted(place.postcode, place.department)}
-            onPress={() => onChange(null)}
-            trailing={
-              <Text variant="callout" color="brand" strong>
-                {t('request.changePlace')}
-              </Text>
-            }
-          />
-        </Rows>
-      </Field>
-    );
-  }
-
-  const found = q === '' ? undefined : search.data;
-  function problem(): string | undefined {
-    if (q.length > LIMITS.addressLine) return fieldMessage(t, format, 'line_too_long');
-    if (search.isPaused) return t('errors.offline');
-    if (search.error) return errorMessage(t, format, search.error);
-    if (found?.abroad) return t('errors.france_only');
-    // A number and a street are often typed before the town, so there is no rush to say so.
-    if (found?.places.length === 0 && (missing || !/^\d/.test(q)))
-      return t('request.placeNotFound');
-    return missing ? t('request.choosePlace') : undefined;
-  }
-
   return (
-    <Stack gap="s">
-      <TextField
-        ref={ref}
+    <Stack gap="xs">
+      <PickField
+        {...input}
+        {...search}
+        icon={MapPin}
         label={t('request.where')}
         placeholder={t('request.wherePlaceholder')}
-        hint={t('request.whereHint')}
-        error={problem()}
-        value={typed}
-        onChangeText={setTyped}
-        autoCorrect={false}
-        autoComplete="off"
+        hint={place ? undefined : t('request.whereHint')}
+        // The street has a field of its own, where it can be corrected.
+        picked={place && { ...place, street: null }}
+        onPick={onChange}
       />
-      {found && found.places.length > 0 && (
-        <Rows>
-          {found.places.map((option) => (
-            <Row
-              key={option.inseeCode}
-              icon={MapPin}
-              title={option.label}
-              detail={dotted(option.street, option.postcode, option.department)}
-              onPress={() => onChange(option)}
-              trailing={false}
-            />
-          ))}
-        </Rows>
+      {!place && unlocated && <Notice tone="warning" text={t('request.noLocation')} />}
+      {!place && <ErrorNotice error={locate.error} />}
+      <Stack align="flex-start">
+        {!place && (
+          <Button
+            kind="text"
+            icon={LocateFixed}
+            label={t('request.useLocation')}
+            busy={locate.busy}
+            onPress={() => locate.run(null)}
+          />
+        )}
+        {place && hasMap && (
+          <Button
+            kind="text"
+            icon={Map}
+            label={t('request.movePin')}
+            onPress={() => setPinning(true)}
+          />
+        )}
+      </Stack>
+      {place && pinning && (
+        <PinSheet place={place} onChange={onChange} onClose={() => setPinning(false)} />
       )}
     </Stack>
   );

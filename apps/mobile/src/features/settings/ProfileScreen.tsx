@@ -3,7 +3,17 @@ import { typedFields } from '@vigie/domain';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { useAccount, useCommand } from '../../data';
-import { Button, ErrorNotice, FormField, Inline, Screen, useTypedForm, useWords } from '../../ui';
+import {
+  AddressFields,
+  BILLING_ADDRESS,
+  Button,
+  ErrorNotice,
+  FormField,
+  Inline,
+  Screen,
+  useTypedForm,
+  useWords,
+} from '../../ui';
 
 const Form = v.object({
   firstName: typedFields.name,
@@ -68,29 +78,7 @@ export function ProfileScreen(): ReactNode {
         inputMode="tel"
         autoComplete="tel"
       />
-      <FormField
-        control={control}
-        name="billingAddress.street"
-        label={t('settings.street')}
-        autoComplete="street-address"
-      />
-      <Inline align="flex-start">
-        <FormField
-          grow
-          control={control}
-          name="billingAddress.postcode"
-          label={t('settings.postcode')}
-          inputMode="numeric"
-          autoComplete="postal-code"
-        />
-        <FormField
-          grow
-          control={control}
-          name="billingAddress.city"
-          label={t('settings.city')}
-          textContentType="addressCity"
-        />
-      </Inline>
+      <AddressFields control={control} names={BILLING_ADDRESS} label={t('settings.street')} />
     </Screen>
   );
 }

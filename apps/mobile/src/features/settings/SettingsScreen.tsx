@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { LANGUAGES, type Language } from '@vigie/domain';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Percent from 'lucide-react-native/icons/percent';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -22,6 +21,8 @@ import {
   useWords,
 } from '../../ui';
 import { SignOutButton } from './SignOutButton';
+
+const PROFILE_STEPS = ['offer', 'identity', 'experience', 'business', 'proofs'] as const;
 
 export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
   const { t, format, language } = useWords();
@@ -66,14 +67,6 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
             onPress={() => navigation.navigate('Card')}
           />
         )}
-        {profile && (
-          <Row
-            icon={Percent}
-            title={t('settings.offer')}
-            detail={dotted(format.rate(profile.rateBp), format.km(profile.radiusKm))}
-            onPress={() => navigation.navigate('Offer')}
-          />
-        )}
         {isTrial && (
           <Row
             icon={FlaskConical}
@@ -83,6 +76,28 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
           />
         )}
       </Rows>
+      {profile && (
+        <Section title={t('settings.specialistProfile')}>
+          <Rows>
+            {PROFILE_STEPS.map((step) => (
+              <Row
+                key={step}
+                title={t(`onboarding.steps.${step}.title`)}
+                detail={
+                  step === 'offer'
+                    ? dotted(
+                        format.rate(profile.rateBp),
+                        format.km(profile.radiusKm),
+                        profile.base.label,
+                      )
+                    : null
+                }
+                onPress={() => navigation.navigate('EditProfile', { step })}
+              />
+            ))}
+          </Rows>
+        </Section>
+      )}
       <Section title={t('settings.language')}>
         <Segmented
           label={t('settings.language')}

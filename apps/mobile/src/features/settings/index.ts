@@ -1,3 +1,2 @@
-export { OfferScreen } from './OfferScreen';
 export { ProfileScreen } from './ProfileScreen';
 export { SettingsScreen } from './SettingsScreen';

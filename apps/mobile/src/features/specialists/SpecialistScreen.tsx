@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useSpecialist, type CarRequest } from '../../data';
+import { serverAddress } from '../../platform/server-address';
 import {
   Avatar,
   AwaitingScreen,
@@ -38,7 +39,11 @@ export function SpecialistScreen({ route, request }: Props): ReactNode {
     <Screen title={t('specialists.profile')} footer={book}>
       <Card>
         <Inline gap="l">
-          <Avatar name={specialist.name} large />
+          <Avatar
+            name={specialist.name}
+            uri={specialist.photoUrl && serverAddress + specialist.photoUrl}
+            large
+          />
           <Stack gap="xs" grow align="flex-start">
             <Text heading={2} variant="title">
               {specialist.name}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { SpecialistCard } from '@vigie/api';
 import type { ReactNode } from 'react';
 import type { CarRequest } from '../../data';
+import { serverAddress } from '../../platform/server-address';
 import { Avatar, Card, Divider, Inline, Stack, Text, useWords } from '../../ui';
 import { Offer } from './Offer';
 import { Reputation } from './Reputation';
@@ -18,7 +19,10 @@ export function SpecialistTile({
   return (
     <Card onPress={() => navigation.navigate('Specialist', { specialistId: specialist.id })}>
       <Inline>
-        <Avatar name={specialist.name} />
+        <Avatar
+          name={specialist.name}
+          uri={specialist.photoUrl && serverAddress + specialist.photoUrl}
+        />
         <Stack gap="none" grow>
           <Inline>
             <Text strong grow>

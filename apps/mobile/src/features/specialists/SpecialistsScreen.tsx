@@ -2,6 +2,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { SPECIALIST_SORTS, type SpecialistSort } from '@vigie/api';
+import { LIMITS } from '@vigie/domain';
+import List from 'lucide-react-native/icons/list';
+import Map from 'lucide-react-native/icons/map';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState, type ReactNode } from 'react';
 import { carName, useAccount, type CarRequest } from '../../data';
@@ -9,12 +12,14 @@ import {
   AwaitingScreen,
   Button,
   EmptyState,
+  hasMap,
   listContent,
   ListGap,
   Screen,
   Segmented,
   useWords,
 } from '../../ui';
+import { SpecialistMap } from './SpecialistMap';
 import { SpecialistTile } from './SpecialistTile';
 
 export function SpecialistsScreen({ request }: { request: CarRequest }): ReactNode {
@@ -22,12 +27,14 @@ export function SpecialistsScreen({ request }: { request: CarRequest }): ReactNo
   const { api } = useAccount();
   const navigation = useNavigation();
   const [sort, setSort] = useState<SpecialistSort>('distance');
+  const [onMap, setOnMap] = useState(false);
   const { lat, lng, commune } = request.place;
 
+  const limit = onMap ? LIMITS.pageSize : undefined;
   const search = useInfiniteQuery({
-    queryKey: ['specialists', lat, lng, sort],
+    queryKey: ['specialists', lat, lng, sort, limit],
     initialPageParam: 0,
-    queryFn: ({ pageParam }) => api.searchSpecialists({ lat, lng, sort, offset: pageParam }),
+    queryFn: ({ pageParam }) => api.searchSpecialists({ lat, lng, sort, limit, offset: pageParam }),
     getNextPageParam: (page) => page.nextOffset,
     placeholderData: keepPreviousData,
   });
@@ -72,11 +79,25 @@ export function SpecialistsScreen({ request }: { request: CarRequest }): ReactNo
     place: format.atPlace(commune),
     car: carName(request),
   });
+  const specialists = pages.flatMap((page) => page.specialists);
+  const toggle = {
+    icon: onMap ? List : Map,
+    label: t(onMap ? 'specialists.showList' : 'specialists.showMap'),
+    onPress: () => setOnMap(!onMap),
+  };
+  const header = { large: true, title, subtitle, action: hasMap ? toggle : undefined };
+  if (onMap)
+    return (
+      <Screen {...header}>
+        <SpecialistMap specialists={specialists} request={request} />
+      </Screen>
+    );
+
   return (
-    <Screen list large title={title} subtitle={subtitle} pinned={sorts}>
+    <Screen {...header} list pinned={sorts}>
       <FlashList
         key={search.isPlaceholderData ? 'previous' : sort}
-        data={pages.flatMap((page) => page.specialists)}
+        data={specialists}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <SpecialistTile specialist={item} request={request} />}
         ItemSeparatorComponent={ListGap}

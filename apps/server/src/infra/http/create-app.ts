@@ -19,7 +19,7 @@ export async function createApp(
   routes: readonly Route[],
   sockets: Sockets,
 ): Promise<FastifyInstance> {
-  const { trial, https, webDir } = ctx.settings;
+  const { trial, https, webDir, mapTiles } = ctx.settings;
   const endpoints = Object.entries<Endpoint>(contract).filter(([, e]) => trial || !e.trialOnly);
   const unserved = endpoints.find(([, endpoint]) => !routes.some((r) => r.endpoint === endpoint));
   if (unserved) throw new Error(`No module serves ${unserved[0]}`);
@@ -55,7 +55,7 @@ export async function createApp(
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {
-        imgSrc: ["'self'", 'data:', 'blob:'],
+        imgSrc: ["'self'", 'data:', 'blob:', ...(mapTiles ? [new URL(mapTiles.url).origin] : [])],
         upgradeInsecureRequests: https ? [] : null,
       },
     },

@@ -17,6 +17,8 @@ export interface PaymentProvider {
   simulated: boolean;
   /** Takes the provider's token for a card, never its number. Null if the card is refused. */
   saveCard: (request: { token: string }) => Promise<(Card & { reference: string }) | null>;
+  /** The account that a specialist is paid into. The same key gives the same account. */
+  openAccount: (request: { key: string }) => Promise<string>;
   chargeFee: (request: Movement & { cardReference: string }) => Promise<Outcome>;
   transferToSpecialist: (request: Movement & { accountId: string }) => Promise<Outcome>;
   /** What became of the call with this key, or null if it never arrived. */

@@ -15,7 +15,8 @@ export type BookingRow = Selectable<Tables['bookings']> &
 export function bookingView(row: BookingRow, caller: Caller): Booking {
   const shared = sharesContacts(row.status);
   const seesWhereabouts = shared || caller.id === row.buyerId;
-  const { make, model, year, fuel, gearbox, mileageKm, plate, listingUrl, street, lat, lng } = row;
+  const { make, model, year, fuel, gearbox, engine, mileageKm, plate, vin, listingUrl } = row;
+  const { street, lat, lng, proposedSlotStart, slotProposedBy } = row;
 
   const party = (person: Person): Booking['buyer'] => ({
     id: person.id,
@@ -32,13 +33,17 @@ export function bookingView(row: BookingRow, caller: Caller): Booking {
     movedAt: row.movedAt.toISOString(),
     buyer: party(row.buyer),
     specialist: party(row.specialist),
-    vehicle: { make, model, year, fuel, gearbox, mileageKm, plate, listingUrl },
+    vehicle: { make, model, year, fuel, gearbox, engine, mileageKm, plate, vin, listingUrl },
     place: seesWhereabouts ? { ...row.commune, street, lat, lng } : row.commune,
     seller: seesWhereabouts
       ? { name: row.sellerName, phone: row.sellerPhone }
       : { name: null, phone: null },
     slot: { start: row.startsAt.toISOString(), end: row.endsAt.toISOString() },
     distanceKm: Math.round(row.distanceKm),
+    proposal: proposedSlotStart &&
+      slotProposedBy && { slotStart: proposedSlotStart.toISOString(), by: slotProposedBy },
+    beyondRadius: row.beyondRadius,
+    questions: row.questions,
     askingCents: row.askingCents,
     rateBp: row.rateBp,
     platformShareBp: row.platformShareBp,

@@ -42,6 +42,7 @@ export async function createBooking(
       vehicleId: vehicle.id,
       sellerName: seller.name,
       sellerPhone: seller.phone,
+      questions: request.questions,
       askingCents,
       rateBp,
       platformShareBp: tx.settings.platformShareBp,

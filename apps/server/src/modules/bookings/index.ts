@@ -1,9 +1,11 @@
 import { contract } from '@vigie/api';
 import { route, type Module } from '../../infra/http/route';
 import { createBooking } from './create-booking';
+import { giveAddress } from './give-address';
 import { disputePrice, enterPrice } from './negotiate';
 import { plainMove } from './plain-move';
 import { getBooking, listBookings } from './read-bookings';
+import { acceptSlot, listOtherSlots, proposeSlot, refuseSlot } from './reschedule';
 import { runDeadlines } from './run-deadlines';
 
 export { lockBooking, type LockedBooking } from './lock-booking';
@@ -21,6 +23,11 @@ export const bookings: Module = {
     route(contract.cancelBooking, plainMove('cancel', 'buyer')),
     route(contract.reportNoShow, plainMove('reportNoShow', 'buyer')),
     route(contract.walkAway, plainMove('walkAway', 'buyer')),
+    route(contract.giveAddress, giveAddress),
+    route(contract.listOtherSlots, listOtherSlots),
+    route(contract.proposeSlot, proposeSlot),
+    route(contract.acceptSlot, acceptSlot),
+    route(contract.refuseSlot, refuseSlot),
     route(contract.enterPrice, enterPrice),
     route(contract.disputePrice, disputePrice),
   ],

@@ -27,6 +27,5 @@ export async function lockBooking(
     .forNoKeyUpdate('bookings');
   const own =
     party === 'system' ? byId : byId.where(`bookings.${partyColumn(party)}`, '=', party.id);
-  const row = await own.executeTakeFirstOrThrow(() => refusal('not_found'));
-  return { ...row, slotProposedBy: null };
+  return own.executeTakeFirstOrThrow(() => refusal('not_found'));
 }

@@ -12,6 +12,8 @@ import { NOTICES } from './notices';
 type Columns = Partial<Selectable<Tables['bookings']>>;
 type Facts = Omit<Columns, 'status' | 'movedAt' | 'nextDeadlineAt'>;
 
+export const NO_PROPOSAL = { proposedSlotStart: null, slotProposedBy: null };
+
 /** Refuses now what `move` would refuse later, for a use case that has more to check between. */
 export function checkMove(
   tx: Transaction,
@@ -37,6 +39,7 @@ export async function move(
   const moved = await write(tx, booking, {
     ...facts,
     ...(status === 'no_purchase' && { feeCents: 0 }),
+    ...(status !== 'accepted' && NO_PROPOSAL),
     status,
     movedAt: now,
     deadlinesHandledUntil: now,
@@ -67,8 +70,15 @@ export async function record(
     .insertInto('bookingEvents')
     .values({ bookingId, move: name, actor, status, negotiatedCents, at })
     .execute();
-  const notice = NOTICES[name];
-  if (notice) await notify(tx, booking, ...notice);
+  const [to, kind] = NOTICES[name] ?? [];
+  // Nobody is told of what they have just done themselves.
+  if (to && kind)
+    await notify(
+      tx,
+      booking,
+      to.filter((role) => role !== actor),
+      kind,
+    );
 }
 
 async function write(

@@ -54,7 +54,7 @@ function ownBookings(
     .innerJoin('slots', 'slots.id', 'slotId')
     .selectAll('bookings')
     .select(['make', 'model', 'year', 'fuel', 'gearbox', 'mileageKm', 'plate', 'listingUrl'])
-    .select(['commune', 'street', 'lat', 'lng', 'startsAt', 'endsAt'])
+    .select(['engine', 'vin', 'commune', 'street', 'lat', 'lng', 'startsAt', 'endsAt'])
     .select([
       person('bookings.buyerId').as('buyer'),
       person('bookings.specialistId').as('specialist'),

@@ -2,7 +2,7 @@ import type { Booking, contract, InputOf } from '@vigie/api';
 import { checklistFor, guaranteeUntil, missingCheckpoints } from '@vigie/domain';
 import type { Caller } from '../../infra/access-tokens';
 import type { Transaction } from '../../infra/context';
-import { refusal } from '../../infra/refusal';
+import { invalidField, refusal } from '../../infra/refusal';
 import { checkMove, getBooking, lockBooking, move } from '../bookings';
 import { mergeAnswers } from './merge-answers';
 import { requirePictures } from './stored-pictures';
@@ -18,6 +18,7 @@ export async function submitReport(
     bookingId,
     opinion,
     summary,
+    replies,
     answers: changes,
     pictureIds,
   }: InputOf<typeof contract.submitReport>,
@@ -30,10 +31,14 @@ export async function submitReport(
   const missing = missingCheckpoints(checklistFor(booking.checklistVersion, booking), answers);
   if (missing.length > 0) throw refusal('checklist_incomplete', codesOf(missing));
 
+  if (replies.length !== booking.questions.length) throw invalidField('replies', 'required');
   await requirePictures(tx, bookingId, pictureIds);
 
   const submittedAt = tx.clock.now();
-  await tx.db.insertInto('reports').values({ bookingId, opinion, summary, submittedAt }).execute();
+  await tx.db
+    .insertInto('reports')
+    .values({ bookingId, opinion, summary, replies, submittedAt })
+    .execute();
   const delivered = await move(tx, booking, 'submitReport', 'specialist', {
     opinion,
     reportDeliveredAt: submittedAt,

@@ -15,13 +15,13 @@ export async function issueInvoice(
     .selectFrom('specialistProfiles')
     .innerJoin('users', 'users.id', 'userId')
     .select(['legalName as name', 'billingAddress as address', 'siret', 'soleTrader', 'vatNumber'])
-    .select(['baseInseeCode', 'invoiceSeries', 'timeZone'])
+    .select(['commune', 'invoiceSeries', 'timeZone'])
     .where('userId', '=', booking.specialistId)
     .executeTakeFirstOrThrow();
 
-  const { baseInseeCode, invoiceSeries, timeZone, ...issuer } = specialist;
+  const { commune, invoiceSeries, timeZone, ...issuer } = specialist;
   const liable = issuer.vatNumber !== null;
-  const rateBp = vatRateBp({ inseeCode: baseInseeCode, liable });
+  const rateBp = vatRateBp({ inseeCode: commune.inseeCode, liable });
   await tx.db
     .insertInto('invoices')
     .values({

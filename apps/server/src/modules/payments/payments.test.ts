@@ -49,7 +49,11 @@ describe('confirming a price', () => {
 
   it('uses the rate at booking, not the specialist’s new one', async () => {
     const { specialist, one } = await bookingAt(vigie, 'reported');
-    expect((await specialist.updateOwnProfile({ rateBp: 1500 })).rateBp).toBe(1500);
+    await vigie.db
+      .updateTable('specialistProfiles')
+      .set({ rateBp: 1500 })
+      .where('userId', '=', specialist.id)
+      .execute();
     const priced = await specialist.enterPrice({
       ...one,
       negotiatedCents: 9200_00,

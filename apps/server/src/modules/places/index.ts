@@ -1,16 +1,18 @@
 import { contract } from '@vigie/api';
 import { route, type Module } from '../../infra/http/route';
-import { placeAt } from './locate';
-import { searchPlaces } from './search-places';
+import { findPlaceAt, findPlaces } from './find-places';
 import { tables } from './tables';
 
-export { allCommunes, communeOf } from './locate';
-export { placeAt, searchPlaces };
+export { readAddressFile, type Address } from './address-file';
+export { importAddresses } from './import-addresses';
+export { allCommunes, communeByCode, communeOf, placeAt } from './locate';
+export { searchTowns } from './search-places';
+export { findPlaces };
 
 export const places: Module = {
   routes: [
-    route(contract.searchPlaces, (_ctx, _caller, { q }) => searchPlaces(q)),
-    route(contract.getPlaceAt, (_ctx, _caller, point) => placeAt(point)),
+    route(contract.searchPlaces, ({ db }, _caller, { q }) => findPlaces(db, q)),
+    route(contract.getPlaceAt, ({ db }, _caller, point) => findPlaceAt(db, point)),
   ],
   warmUp: tables,
 };

@@ -41,3 +41,8 @@ export function communeOf(location: Point & { inseeCode: string }): Place {
 export function allCommunes(): Commune[] {
   return [...tables().byCode.values()];
 }
+
+export function communeByCode(inseeCode: string): Place | undefined {
+  const commune = tables().byCode.get(inseeCode);
+  return commune && placeOf(commune);
+}

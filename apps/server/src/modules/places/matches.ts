@@ -31,7 +31,7 @@ function keysStartingWith(prefix: string): string[] {
 }
 
 /** One letter added, dropped or changed, or two swapped. */
-function oneSlipApart(a: string, b: string): boolean {
+export function oneSlipApart(a: string, b: string): boolean {
   let start = 0;
   while (start < a.length && a[start] === b[start]) start++;
   let [endA, endB] = [a.length, b.length];

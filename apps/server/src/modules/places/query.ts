@@ -4,7 +4,7 @@ import { keyOf, wordsOf, type Word } from './words';
 const list = (words: string): Set<string> => new Set(words.split(/\s+/));
 
 const STREET_TYPES = list(`rue r avenue av ave boulevard bd bld bvd blvd place pl route rte chemin
-  che allee allees impasse imp quai cours square passage cite voie ruelle faubourg fbg residence res
+  che allee allees impasse imp quai cours square passage cite voie ruelle villa faubourg fbg residence res
   lotissement lot esplanade promenade sentier traverse chaussee parvis mail za zi zac`);
 const LINKS = list('de du des d la le les l a au aux en');
 
@@ -36,7 +36,11 @@ const isNumber = ({ text }: Word): boolean => /^\d/.test(text);
 const isFiller = (word: Word): boolean =>
   isNumber(word) || ['cedex', 'france', 'arrondissement', 'arr'].includes(word.text);
 
-export function isStreetType({ text }: Word): boolean {
+export function isLink({ text }: Word): boolean {
+  return LINKS.has(text);
+}
+
+export function isStreetType({ text }: Pick<Word, 'text'>): boolean {
   return STREET_TYPES.has(text);
 }
 
@@ -63,7 +67,7 @@ export function readQuery(typed: string): Query {
 
   const spans: Span[] = [];
   for (let from = 0; from < words.length; from++) {
-    const before = words.slice(0, from).findLast(({ text }) => !LINKS.has(text));
+    const before = words.slice(0, from).findLast((word) => !isLink(word));
     const namesStreet = before !== undefined && isStreetType(before);
     for (let to = from + 1; to <= Math.min(words.length, from + LONGEST_NAME_WORDS); to++) {
       const last = to >= end || to === named?.from;

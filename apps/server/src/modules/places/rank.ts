@@ -2,6 +2,9 @@ import type { Match } from './matches';
 import type { Query } from './query';
 
 export interface Ranked extends Match {
+  /** How well it matches the text. */
+  fit: number;
+  /** The fit, and a little for the commune's size. */
   score: number;
 }
 
@@ -38,31 +41,32 @@ export function agreesWithPostcode({ commune, name }: Match, query: Query): bool
   return commune.postcodes.some((postcode) => typed.includes(postcode));
 }
 
-function score(match: Match, query: Query): number {
+function fitOf(match: Match, query: Query): number {
   const { commune } = match;
   const byName = nameScore(match, query);
-  const size = 2 * Math.log10(commune.population + 10);
   if (agreesWithPostcode(match, query))
-    return 40 + Math.max(byName, 0) + size + (commune.cityCode ? 5 : 0);
-  if (match.how === 'postcode') return WORTH_SHOWING + size;
+    return 40 + Math.max(byName, 0) + (commune.cityCode ? 5 : 0);
+  if (match.how === 'postcode') return WORTH_SHOWING;
 
   // A Cedex code belongs to no commune, but still tells the department.
   const inDepartment = query.departments.includes(commune.departmentCode);
   const elsewhere = query.postcodes.length > 0 ? -12 : 0;
-  return byName + size + (inDepartment ? 14 : elsewhere);
+  return byName + (inDepartment ? 14 : elsewhere);
 }
 
 /** Each commune once, by its best reading, best first. */
 export function rank(matches: readonly Match[], query: Query, limit: number): Ranked[] {
   const best: Ranked[] = [];
   for (const match of matches) {
-    const points = score(match, query);
+    const fit = fitOf(match, query);
+    const points = fit + 2 * Math.log10(match.commune.population + 10);
     if (points < WORTH_SHOWING || points <= (best[limit - 1]?.score ?? 0)) continue;
     const twin = best.findIndex(({ commune }) => commune === match.commune);
     if (points <= (best[twin]?.score ?? 0)) continue;
     if (twin >= 0) best.splice(twin, 1);
     best.splice(best.findLastIndex((other) => other.score >= points) + 1, 0, {
       ...match,
+      fit,
       score: points,
     });
     best.length = Math.min(best.length, limit);

@@ -6,13 +6,26 @@ import { placeOf } from './place';
 import { isStreetType, readQuery, type Query } from './query';
 import { rank } from './rank';
 
-const SUGGESTIONS = 10;
+export const SUGGESTIONS = 10;
 
-export function searchPlaces(typed: string): { places: Place[]; abroad: boolean } {
+export interface Towns {
+  places: Place[];
+  abroad: boolean;
+  /** How many of the first fit the text equally well, and differ only in size. */
+  likeliest: number;
+}
+
+export function searchTowns(typed: string): Towns {
   const query = readQuery(cleanLine(typed));
   const best = rank(findMatches(query), query, SUGGESTIONS);
-  if (isAbroad(query, best[0])) return { places: [], abroad: true };
-  return { places: best.map((match) => suggestion(match, query)), abroad: false };
+  const [first] = best;
+  if (isAbroad(query, first)) return { places: [], abroad: true, likeliest: 0 };
+  const likeliest = best.findIndex(({ fit }) => fit !== first?.fit);
+  return {
+    places: best.map((match) => suggestion(match, query)),
+    abroad: false,
+    likeliest: likeliest < 0 ? best.length : likeliest,
+  };
 }
 
 function suggestion(match: Match, query: Query): Place {

@@ -26,6 +26,8 @@ export interface Tables {
   byCode: Map<string, Commune>;
   byPostcode: Map<string, Commune[]>;
   byKey: Map<string, Name[]>;
+  /** The codes of the arrondissements of Paris, Lyon and Marseille, by their city's. */
+  arrondissements: Map<string, string[]>;
   /** In alphabetical order, for prefixes. */
   keys: string[];
   keysByLength: Map<number, string[]>;
@@ -56,6 +58,7 @@ function load(): Tables {
   const byCode: Tables['byCode'] = new Map();
   const byPostcode: Tables['byPostcode'] = new Map();
   const byKey: Tables['byKey'] = new Map();
+  const arrondissements: Tables['arrondissements'] = new Map();
 
   function addName(words: Word[], name: Omit<Name, 'key'>): void {
     const key = keyOf(words);
@@ -77,6 +80,7 @@ function load(): Tables {
       cityCode: city || null,
     };
     byCode.set(inseeCode, commune);
+    if (city) add(arrondissements, city, inseeCode);
     for (const postcode of commune.postcodes) add(byPostcode, postcode, commune);
 
     const words = wordsOf(name);
@@ -96,6 +100,7 @@ function load(): Tables {
     byCode,
     byPostcode,
     byKey,
+    arrondissements,
     keys,
     keysByLength,
     departments: new Map([...departments].map(([code, name]) => [keyOf(wordsOf(name)), code])),

@@ -12,7 +12,7 @@ export async function readReport(
 ): Promise<Omit<Report, 'pictures'>> {
   const report = await scope.db
     .selectFrom('reports')
-    .select(['opinion', 'summary', 'submittedAt'])
+    .select(['opinion', 'summary', 'replies', 'submittedAt'])
     .where('bookingId', '=', booking.id)
     .executeTakeFirstOrThrow(() => refusal('too_early'));
 

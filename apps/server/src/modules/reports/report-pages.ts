@@ -49,7 +49,9 @@ export function reportPages(
       vehicle.year,
       t(`car.fuel.${vehicle.fuel}`),
       t(`car.gearbox.${vehicle.gearbox}`),
+      vehicle.engine,
       vehicle.plate,
+      vehicle.vin,
       place.commune,
       date(report.submittedAt),
     ]
@@ -79,6 +81,10 @@ export function reportPages(
       lines: findings.map((line) => printed(line)),
     },
     notChecked: { title: t('report.notChecked'), lines: notChecked.map((line) => printed(line)) },
+    questions: {
+      title: t('report.questions'),
+      lines: booking.questions.map((question, at) => ({ question, reply: report.replies[at] })),
+    },
     allPoints: t('report.allPoints'),
     // The photos of a point that is not "ok" have already been shown with it, above.
     sections: sections.map(({ category, lines }) => ({

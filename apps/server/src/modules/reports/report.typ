@@ -95,6 +95,13 @@
   #for point in data.notChecked.lines { finding(point) }
 ]
 
+#if data.questions.lines.len() > 0 [
+  = #data.questions.title
+  #for (question, reply) in data.questions.lines {
+    block[#text(weight: "semibold", question) \ #reply]
+  }
+]
+
 = #data.allPoints
 #for section in data.sections [
   == #section.title

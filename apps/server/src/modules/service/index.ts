@@ -6,6 +6,7 @@ export function getService({ settings, paymentProvider, clock }: Context): Servi
   return {
     trial: settings.trial,
     testPayments: paymentProvider.simulated,
+    mapTiles: settings.mapTiles,
     now: clock.now().toISOString(),
   };
 }

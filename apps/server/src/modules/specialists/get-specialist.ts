@@ -1,12 +1,11 @@
 import type { contract, InputOf, Slot, Specialist } from '@vigie/api';
-import { after } from '@vigie/domain';
 import type { Caller } from '../../infra/access-tokens';
 import type { Scope } from '../../infra/context';
 import { refusal } from '../../infra/refusal';
 import { cardOf, covers, listed, type Listed } from './listed';
-import { freeSlots, SLOT_MS } from './weekly-slots';
+import { slotsOf } from './slots';
 
-export function readListed(scope: Scope, specialistId: string): Promise<Listed> {
+function readListed(scope: Scope, specialistId: string): Promise<Listed> {
   return listed(scope)
     .where('userId', '=', specialistId)
     .executeTakeFirstOrThrow(() => refusal('specialist_unavailable'));
@@ -20,7 +19,7 @@ export async function getSpecialist(
   const specialist = await readListed(scope, specialistId);
   if (!covers(specialist, point)) throw refusal('out_of_range');
   const { firstName, bio, specialties } = specialist;
-  return { ...cardOf(specialist, point, scope.clock.now()), firstName, bio, specialties };
+  return { ...cardOf(scope, specialist, point), firstName, bio, specialties };
 }
 
 export async function listSlots(
@@ -28,11 +27,5 @@ export async function listSlots(
   _buyer: Caller,
   { specialistId }: InputOf<typeof contract.listSlots>,
 ): Promise<{ slots: Slot[] }> {
-  const starts = freeSlots(await readListed(scope, specialistId), scope.clock.now());
-  return {
-    slots: Array.from(starts, (start) => ({
-      start: start.toISOString(),
-      end: after(start, SLOT_MS).toISOString(),
-    })),
-  };
+  return { slots: slotsOf(await readListed(scope, specialistId), scope.clock.now()) };
 }

@@ -1,11 +1,16 @@
 import { contract } from '@vigie/api';
 import { route, type Module } from '../../infra/http/route';
+import { uploadDocument } from './documents';
 import { getSpecialist, listSlots } from './get-specialist';
-import { getOwnProfile, updateOwnProfile } from './own-profile';
+import { getOwnProfile, setAvailable, setDayException } from './own-profile';
+import { saveOwnProfile } from './save-own-profile';
 import { searchSpecialists } from './search-specialists';
 
-export { getOwnProfile, listSlots };
-export { freeSlot, holdSlot } from './hold-slot';
+export { holdSlot } from './hold-slot';
+export { covers, distanceTo } from './listed';
+export { requireOwnProfile } from './own-profile';
+export { freeSlot, lockAgenda, readAgenda, requireFree, slotsOf, takeSlot } from './slots';
+export { listSlots };
 
 export const specialists: Module = {
   routes: [
@@ -13,6 +18,9 @@ export const specialists: Module = {
     route(contract.getSpecialist, getSpecialist),
     route(contract.listSlots, listSlots),
     route(contract.getOwnProfile, getOwnProfile),
-    route(contract.updateOwnProfile, updateOwnProfile),
+    route(contract.saveOwnProfile, saveOwnProfile),
+    route(contract.setAvailable, setAvailable),
+    route(contract.setDayException, setDayException),
+    route(contract.uploadDocument, uploadDocument),
   ],
 };

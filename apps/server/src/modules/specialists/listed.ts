@@ -3,29 +3,30 @@ import { after, distanceKm, publicName, type Point } from '@vigie/domain';
 import { sql, type SelectQueryBuilder, type Selectable } from 'kysely';
 import type { Scope } from '../../infra/context';
 import type { Tables } from '../../infra/database/engine';
+import { linkTo, variantsOf } from '../files';
 import { freeSlots, SLOT_MS, type Agenda } from './weekly-slots';
 
 export type Listed = Selectable<Tables['specialistProfiles']> &
   Agenda & { firstName: string; lastName: string };
 
-/** The specialists that a buyer may see, each with their name and agenda. */
-export function listed({
-  db,
-  clock,
-}: Scope): SelectQueryBuilder<Tables, 'specialistProfiles' | 'users', Listed> {
+type Query = SelectQueryBuilder<Tables, 'specialistProfiles' | 'users', Listed>;
+
+/** Every specialist, each with their name and agenda. */
+export function withAgendas({ db, clock }: Scope): Query {
   const taken = sql<number[]>`array(
     select extract(epoch from starts_at)::float8 * 1000 from slots
     where specialist_id = user_id and booked and starts_at > ${after(clock.now(), -SLOT_MS)}
   )`;
-  return (
-    db
-      .selectFrom('specialistProfiles')
-      .innerJoin('users', 'users.id', 'userId')
-      .selectAll('specialistProfiles')
-      .select(['firstName', 'lastName', taken.as('taken')])
-      // As literals, so that the planner sees that the partial index applies.
-      .where(sql<boolean>`status = 'approved' and available`)
-  );
+  return db
+    .selectFrom('specialistProfiles')
+    .innerJoin('users', 'users.id', 'userId')
+    .selectAll('specialistProfiles')
+    .select(['firstName', 'lastName', taken.as('taken')]);
+}
+
+/** Those whom a buyer may see. In literals, so that the planner knows the partial index applies. */
+export function listed(scope: Scope): Query {
+  return withAgendas(scope).where(sql<boolean>`status = 'approved' and available`);
 }
 
 export function distanceTo(specialist: Listed, point: Point): number {
@@ -36,13 +37,15 @@ export function covers(specialist: Listed, point: Point): boolean {
   return distanceTo(specialist, point) <= specialist.radiusKm;
 }
 
-export function cardOf(specialist: Listed, point: Point, now: Date): SpecialistCard {
-  const { ratingSum, reviewCount } = specialist;
-  const [nextSlot] = freeSlots(specialist, now);
+export function cardOf(scope: Scope, specialist: Listed, point: Point): SpecialistCard {
+  const { ratingSum, reviewCount, commune, portraitKey } = specialist;
+  const [nextSlot] = freeSlots(specialist, scope.clock.now());
   return {
     id: specialist.userId,
     name: publicName(specialist),
-    commune: specialist.baseCommune,
+    photoUrl: portraitKey && linkTo(scope, variantsOf(portraitKey).thumbnail),
+    commune: commune.label,
+    communeCentre: { lat: commune.lat, lng: commune.lng },
     distanceKm: Math.round(distanceTo(specialist, point)),
     rating: reviewCount > 0 ? ratingSum / reviewCount : null,
     reviewCount,

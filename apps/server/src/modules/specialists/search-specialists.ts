@@ -28,10 +28,9 @@ export async function searchSpecialists(
     .limit(limit)
     .execute();
 
-  const now = scope.clock.now();
   const total = rows[0]?.total ?? 0;
   return {
-    specialists: rows.filter((row) => covers(row, point)).map((row) => cardOf(row, point, now)),
+    specialists: rows.filter((row) => covers(row, point)).map((row) => cardOf(scope, row, point)),
     total,
     nextOffset: offset + limit < total ? offset + limit : null,
   };

@@ -18,7 +18,11 @@ describe('searching for a specialist', () => {
       'out_of_range',
     );
 
-    await specialist.updateOwnProfile({ radiusKm: 30 });
+    await vigie.db
+      .updateTable('specialistProfiles')
+      .set({ radiusKm: 30 })
+      .where('userId', '=', specialist.id)
+      .execute();
     expect((await buyer.searchSpecialists(car)).specialists).toMatchObject([
       { name: 'Karim B.', distanceKm: 25, rating: null, nextSlot: '2027-01-06T09:00:00.000Z' },
     ]);

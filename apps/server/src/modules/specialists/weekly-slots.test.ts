@@ -2,7 +2,12 @@ import { describe, expect, it } from 'vitest';
 import { freeSlots } from './weekly-slots';
 
 const SUNDAY_AT_TEN = (6 * 24 + 10) * 60;
-const sundays = (timeZone, taken = []) => ({ timeZone, weeklySlots: [SUNDAY_AT_TEN], taken });
+const sundays = (timeZone, taken = []) => ({
+  timeZone,
+  weeklySlots: [SUNDAY_AT_TEN],
+  exceptions: {},
+  taken,
+});
 const starts = (agenda, now) => [...freeSlots(agenda, new Date(now))].map((s) => s.toISOString());
 
 describe('weekly slots', () => {

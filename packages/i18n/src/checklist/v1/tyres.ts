@@ -2,20 +2,20 @@ import type { CategoryWording } from '../wording';
 
 export const tyres: CategoryWording<'tyres'> = {
   tread_front_left: {
-    fr: ['Usure du pneu avant gauche', 'Au plus creux. Minimum légal : 1,6 mm.'],
-    en: ['Front left tread', 'At its most worn. Legal minimum: 1.6 mm.'],
+    fr: ['Usure du pneu avant gauche', 'Au plus creux. Minimum légal : 1,6 mm.'],
+    en: ['Front left tread', 'At its most worn. Legal minimum: 1.6 mm.'],
   },
   tread_rear_left: {
-    fr: ['Usure du pneu arrière gauche', 'Au plus creux. Minimum légal : 1,6 mm.'],
-    en: ['Rear left tread', 'At its most worn. Legal minimum: 1.6 mm.'],
+    fr: ['Usure du pneu arrière gauche', 'Au plus creux. Minimum légal : 1,6 mm.'],
+    en: ['Rear left tread', 'At its most worn. Legal minimum: 1.6 mm.'],
   },
   tread_rear_right: {
-    fr: ['Usure du pneu arrière droit', 'Au plus creux. Minimum légal : 1,6 mm.'],
-    en: ['Rear right tread', 'At its most worn. Legal minimum: 1.6 mm.'],
+    fr: ['Usure du pneu arrière droit', 'Au plus creux. Minimum légal : 1,6 mm.'],
+    en: ['Rear right tread', 'At its most worn. Legal minimum: 1.6 mm.'],
   },
   tread_front_right: {
-    fr: ['Usure du pneu avant droit', 'Au plus creux. Minimum légal : 1,6 mm.'],
-    en: ['Front right tread', 'At its most worn. Legal minimum: 1.6 mm.'],
+    fr: ['Usure du pneu avant droit', 'Au plus creux. Minimum légal : 1,6 mm.'],
+    en: ['Front right tread', 'At its most worn. Legal minimum: 1.6 mm.'],
   },
   sidewalls: {
     fr: ['Flancs et hernies', 'Les quatre pneus, côté intérieur compris.'],

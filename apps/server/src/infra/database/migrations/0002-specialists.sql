@@ -21,8 +21,8 @@ create table specialist_profiles (
   radius_km integer not null check (radius_km between 5 and 150),
   base_lat double precision not null,
   base_lng double precision not null,
-  base_insee_code text not null,
-  base_commune text not null,
+  -- The base's commune as it was named on the day, with its centre.
+  commune jsonb not null,
   time_zone text not null,
   -- The base in kilometres from the centre of the Earth, and the box that holds all it covers.
   base cube generated always as (earth_point(base_lat, base_lng)) stored,
@@ -31,18 +31,33 @@ create table specialist_profiles (
   ) stored,
   -- When each weekly slot starts, in minutes from Monday 00:00, local time.
   weekly_slots integer[] not null,
+  -- Days off and one-off slots, by local day.
+  exceptions jsonb not null default '{}',
+  portrait_key text,
   rating_sum integer not null default 0,
   review_count integer not null default 0,
   siret text not null,
   legal_name text not null,
   sole_trader boolean not null,
   vat_number text,
+  mandate_accepted_at timestamptz not null,
   payment_account_id text not null,
   invoice_series integer not null generated always as identity unique
 );
 
 create index specialist_coverage on specialist_profiles using gist (coverage)
   where status = 'approved' and available;
+
+create table specialist_documents (
+  user_id uuid not null references users,
+  id uuid not null,
+  kind text not null check (kind in ('portrait', 'proof')),
+  file_key text not null,
+  -- Named by the profile. Until then it is only an upload.
+  in_use boolean not null default false,
+  created_at timestamptz not null,
+  primary key (user_id, id)
+);
 
 create table slots (
   id uuid primary key default gen_random_uuid(),

@@ -32,6 +32,7 @@ create table reports (
   booking_id uuid primary key references bookings,
   opinion text not null check (opinion in ('favourable', 'unfavourable')),
   summary text not null,
+  replies text[] not null,
   submitted_at timestamptz not null
 );
 

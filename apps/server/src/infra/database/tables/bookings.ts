@@ -7,6 +7,7 @@ import type {
   Language,
   PictureKind,
   Opinion,
+  Role,
   TicketKind,
 } from '@vigie/domain';
 import type { Generated, GeneratedAlways } from 'kysely';
@@ -30,6 +31,10 @@ export interface BookingTables {
     sellerName: string | null;
     sellerPhone: string | null;
     distanceKm: number;
+    beyondRadius: Generated<boolean>;
+    proposedSlotStart: Date | null;
+    slotProposedBy: Role | null;
+    questions: string[];
     askingCents: number;
     rateBp: number;
     platformShareBp: number;
@@ -90,5 +95,11 @@ export interface BookingTables {
     withPapers: boolean;
     fileKey: string | null;
   };
-  reports: { bookingId: string; opinion: Opinion; summary: string; submittedAt: Date };
+  reports: {
+    bookingId: string;
+    opinion: Opinion;
+    summary: string;
+    replies: string[];
+    submittedAt: Date;
+  };
 }

@@ -1,3 +1,4 @@
+import type { DocumentKind, OwnProfile, Place } from '@vigie/api';
 import type { SpecialistStatus, Specialty } from '@vigie/domain';
 import type { Generated, GeneratedAlways } from 'kysely';
 
@@ -14,18 +15,36 @@ export interface SpecialistTables {
     radiusKm: number;
     baseLat: number;
     baseLng: number;
-    baseInseeCode: string;
-    baseCommune: string;
+    commune: Place;
     timeZone: string;
     weeklySlots: number[];
+    exceptions: Generated<OwnProfile['exceptions']>;
+    portraitKey: string | null;
     ratingSum: Generated<number>;
     reviewCount: Generated<number>;
     siret: string;
     legalName: string;
     soleTrader: boolean;
     vatNumber: string | null;
+    mandateAcceptedAt: Date;
     paymentAccountId: string;
     invoiceSeries: GeneratedAlways<number>;
+  };
+  specialistDocuments: {
+    userId: string;
+    id: string;
+    kind: DocumentKind;
+    fileKey: string;
+    inUse: Generated<boolean>;
+    createdAt: Date;
+  };
+  streets: {
+    inseeCode: string;
+    postcode: string;
+    name: string;
+    numbers: string[];
+    lats: number[];
+    lngs: number[];
   };
   slots: {
     id: Generated<string>;

@@ -1,0 +1,3 @@
+export { ApplyScreen } from './ApplyScreen';
+export { EditProfileScreen } from './EditProfileScreen';
+export type { StepName } from './steps';

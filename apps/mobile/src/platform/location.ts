@@ -1,0 +1,10 @@
+import type { Point } from '@vigie/domain';
+import GetLocation from 'react-native-get-location';
+
+/** Asks for permission the first time. Null if that is refused, or there is no fix. */
+export function currentLocation(): Promise<Point | null> {
+  return GetLocation.getCurrentPosition({ enableHighAccuracy: true, timeout: 15_000 }).then(
+    ({ latitude, longitude }) => ({ lat: latitude, lng: longitude }),
+    () => null,
+  );
+}
