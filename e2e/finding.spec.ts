@@ -74,8 +74,8 @@ test('the address follows the booking, and the two agree on another slot', async
 }) => {
   await specialist.taps(/^Renault Zoé/);
   await buyer.taps('Renault Zoé', /^Rouen/, /Change$/);
-  await buyer.types({ 'Where is the car?': '4 rue du Port, Dieppe' });
-  await buyer.taps(/^Dieppe 4 rue du Port/, 'Save');
+  await buyer.types({ 'Where is the car?': '4 rue du Port, Beauvais' });
+  await buyer.taps(/^Beauvais 4 rue du Port/, 'Save');
   await specialist.sees(/^4 rue du Port/, 'This address is outside Karim’s service radius.');
 
   await specialist.taps('Propose another slot');

@@ -100,6 +100,7 @@ export async function* readAddressFile(path: string): AsyncGenerator<Address | n
     const parser = parse({
       bom: true,
       delimiter: await delimiterOf(path),
+      record_delimiter: ['\r\n', '\n', '\r'],
       columns: readHeader,
       info: true,
       trim: true,

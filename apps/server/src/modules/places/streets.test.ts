@@ -62,6 +62,7 @@ describe('with streets loaded, a search', () => {
 describe('an address file', () => {
   it.each([
     ['loaded again', FILE],
+    ['its lines end in different ways', FILE.replace('\n', '\r\n')],
     [
       'saved by a French spreadsheet',
       `\ufeff${FILE.replaceAll('.', ',').replaceAll(';01', ';1').replaceAll('\n', '\r\n')};;;;;;;\r\n`,
