@@ -105,6 +105,10 @@ export function aBooking(changes) {
     endNote: '',
     payment: null,
     invoice: null,
+    creditNotes: [],
+    withdrawnAt: null,
+    reviewed: false,
+    review: null,
     timeline: [],
     ...changes,
   };

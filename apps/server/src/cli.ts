@@ -33,10 +33,8 @@ try {
   const stop = await command(process.env, process.argv.slice(3));
   if (!stop) process.exit(0);
 
-  // A terminal's Ctrl-C arrives twice: directly, and again from npm.
-  let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => void (stopping ??= stop().then(() => process.exit(0))));
+    process.on(signal, () => void stop().then(() => process.exit(0)));
   }
 } catch (error) {
   console.error(explain(error));

@@ -16,10 +16,13 @@ import { Sockets } from './infra/sockets';
 import { accounts } from './modules/accounts';
 import { bookings } from './modules/bookings';
 import { cards } from './modules/cards';
+import { earnings } from './modules/earnings';
 import { files } from './modules/files';
+import { guarantees } from './modules/guarantees';
 import { inspections } from './modules/inspections';
+import { invoices } from './modules/invoices';
 import { notifications } from './modules/notifications';
-import { payments } from './modules/payments';
+import { payments, pursue } from './modules/payments';
 import { places } from './modules/places';
 import { reports } from './modules/reports';
 import { reviews } from './modules/reviews';
@@ -30,8 +33,11 @@ const MODULES: readonly Module[] = [
   accounts,
   bookings,
   cards,
+  earnings,
   files,
+  guarantees,
   inspections,
+  invoices,
   notifications,
   payments,
   places,
@@ -58,7 +64,7 @@ export interface Server {
   finishJobs: () => Promise<void>;
   /** Answers with the port, which the system picks when given 0. */
   listen: (address: { host: string; port: number }, more?: readonly Route[]) => Promise<number>;
-  /** Finishes the requests and jobs in hand, then closes the database. */
+  /** Finishes the requests and jobs in hand, then closes the database. Safe to call again. */
   stop: () => Promise<void>;
 }
 
@@ -83,8 +89,17 @@ export async function createServer({ engine, ...parts }: ServerParts): Promise<S
     },
   });
   await queue.start(ctx);
+  const stopHearing = ctx.paymentProvider.onNews((key) => void pursue(ctx, key));
 
   let app: Awaited<ReturnType<typeof createApp>> | undefined;
+  let stopping: Promise<void> | undefined;
+  async function stop(): Promise<void> {
+    stopHearing();
+    await app?.close();
+    await queue.stop();
+    await engine.close();
+  }
+
   return {
     ctx,
     runSweeps: () => queue.runSweeps(ctx),
@@ -95,10 +110,6 @@ export async function createServer({ engine, ...parts }: ServerParts): Promise<S
       app = await createApp(ctx, routes, sockets);
       return Number(new URL(await app.listen(address)).port);
     },
-    stop: async () => {
-      await app?.close();
-      await queue.stop();
-      await engine.close();
-    },
+    stop: () => (stopping ??= stop()),
   };
 }

@@ -39,6 +39,12 @@ const INPUT = {
   slotStart: '2027-02-01T09:00:00.000Z',
   location: { ...LE_HAVRE, street: null },
   available: true,
+  number: 'TEST-0001',
+  response: 'approved',
+  description: 'Non.',
+  reply: 'Non.',
+  rating: 5,
+  comment: '',
 };
 
 async function refusalFor(endpoint, input, token) {

@@ -19,7 +19,9 @@ export async function newPostgresDatabase() {
   return url.href;
 }
 
-export async function newEngine(log) {
-  if (onPostgres) return connectPostgres(await newPostgresDatabase(), log);
-  return openPglite({ loadDataDir: await openAsBlob(inject('emptyDatabase')) });
+export async function newDatabase(log) {
+  if (!onPostgres)
+    return { engine: await openPglite({ loadDataDir: await openAsBlob(inject('emptyDatabase')) }) };
+  const databaseUrl = await newPostgresDatabase();
+  return { databaseUrl, engine: await connectPostgres(databaseUrl, log) };
 }

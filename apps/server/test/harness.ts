@@ -13,7 +13,7 @@ import { createLog } from '../src/infra/log';
 import { localProvider } from '../src/infra/payment-provider/local-provider';
 import { readEnvironment, settingsFrom, TrialEnvironment } from '../src/infra/settings';
 import { createServer } from '../src/server';
-import { newEngine } from './database';
+import { newDatabase } from './database';
 
 const WEDNESDAY_MORNING = new Date('2027-01-06T06:00:00Z');
 
@@ -52,7 +52,7 @@ export function useServer(environment = {}) {
   beforeAll(async () => {
     const log = createLog('info', { write: (line) => logs.push(line) });
     vigie.folder = await mkdtemp(join(tmpdir(), 'vigie-files-'));
-    const engine = await newEngine(log);
+    const { engine, databaseUrl } = await newDatabase(log);
     const settings = settingsFrom(
       readEnvironment(TrialEnvironment, { RATE_LIMIT_FACTOR: '100', ...environment }),
       { trial: false, https: false, tokenSecret: randomUUID() },
@@ -67,7 +67,14 @@ export function useServer(environment = {}) {
       paymentProvider,
     });
     const url = `http://127.0.0.1:${await server.listen({ host: '127.0.0.1', port: 0 })}`;
-    Object.assign(vigie, { server, url, ctx: server.ctx, db: engine.db, anyone: clientFor(url) });
+    Object.assign(vigie, {
+      server,
+      url,
+      databaseUrl,
+      ctx: server.ctx,
+      db: engine.db,
+      anyone: clientFor(url),
+    });
   });
   beforeEach(() => clock.set(WEDNESDAY_MORNING));
   afterAll(async () => {

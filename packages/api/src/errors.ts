@@ -38,6 +38,10 @@ export const ERROR_STATUS = {
   large_saving_unconfirmed: 409,
   payment_pending: 409,
   card_refused: 402,
+  refund_too_large: 409,
+  guarantee_over: 409,
+  claim_already_open: 409,
+  already_reviewed: 409,
 
   checklist_incomplete: 422,
   answers_conflict: 409,

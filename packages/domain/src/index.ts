@@ -1,3 +1,4 @@
+export * from './after-sale';
 export * from './agenda';
 export * from './car';
 export * from './checklist';

@@ -18,7 +18,8 @@ export const LIMITS = {
   photosPerCheckpoint: 6,
   photosPerReport: 300,
   scannedPages: 20,
-  proofs: 10,
+  /** Proofs of qualification, or photos of a claim. */
+  documents: 10,
   questions: 3,
   experienceYears: { min: 0, max: 70 },
   unansweredBookings: 3,

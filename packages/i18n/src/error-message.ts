@@ -35,7 +35,7 @@ export function errorMessage(
     megapixels: LIMITS.filePixels / 1e6,
     photosHere: LIMITS.photosPerCheckpoint,
     photos: LIMITS.photosPerReport,
-    proofs: LIMITS.proofs,
+    proofs: LIMITS.documents,
     scans: LIMITS.scannedPages,
   });
 }

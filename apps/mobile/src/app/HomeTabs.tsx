@@ -6,12 +6,14 @@ import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Settings from 'lucide-react-native/icons/settings';
+import Wallet from 'lucide-react-native/icons/wallet';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useAccount } from '../data';
 import { ActivityScreen, useInbox } from '../features/activity';
 import { AgendaScreen } from '../features/agenda';
 import { BuyerHomeScreen } from '../features/booking';
+import { EarningsScreen } from '../features/earnings';
 import { JobsScreen } from '../features/jobs';
 import { SettingsScreen } from '../features/settings';
 import { useTabBar, useWords, type Icon } from '../ui';
@@ -47,6 +49,13 @@ export function HomeTabs(): ReactNode {
           name="Agenda"
           component={AgendaScreen}
           options={tab(t('shell.agenda'), Calendar)}
+        />
+      )}
+      {!isBuyer && (
+        <Tabs.Screen
+          name="Earnings"
+          component={EarningsScreen}
+          options={tab(t('shell.earnings'), Wallet)}
         />
       )}
       <Tabs.Screen

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ChooseRoleScreen, SignInScreen, SignUpScreen, WelcomeScreen } from '../features/auth';
 import { BookingScreen, PriceScreen } from '../features/booking';
 import { DemoScreen } from '../features/demo';
+import { ClaimScreen, GuaranteeScreen } from '../features/guarantee';
 import { ChecklistScreen, OpinionScreen } from '../features/inspection';
 import { RequestButtons } from '../features/jobs';
 import { ApplyScreen, EditProfileScreen } from '../features/onboarding';
@@ -59,6 +60,7 @@ export function Screens({ user }: { user: User | undefined }): ReactNode {
             </Root.Screen>
             <Root.Screen name="Report" component={ReportScreen} />
             <Root.Screen name="Reschedule" component={RescheduleScreen} getId={ofBooking} />
+            <Root.Screen name="Guarantee" component={GuaranteeScreen} getId={ofBooking} />
             <Root.Screen name="Profile" component={ProfileScreen} />
           </>
         )}
@@ -69,6 +71,7 @@ export function Screens({ user }: { user: User | undefined }): ReactNode {
             <Root.Screen name="Specialist" component={SpecialistForCar} />
             <Root.Screen name="ConfirmBooking" component={ConfirmForCar} />
             <Root.Screen name="Address" component={AddressScreen} getId={ofBooking} />
+            <Root.Screen name="Claim" component={ClaimScreen} getId={ofBooking} />
             <Root.Screen name="Card" component={CardScreen} />
           </>
         )}

@@ -4,7 +4,7 @@ import type { StepName } from '../features/onboarding';
 type OfBooking = { bookingId: string };
 type OfSpecialist = { specialistId: string };
 
-export type TabRoutes = Record<'Main' | 'Agenda' | 'Activity' | 'Settings', undefined>;
+export type TabRoutes = Record<'Main' | 'Agenda' | 'Earnings' | 'Activity' | 'Settings', undefined>;
 
 /** Features reach one another's screens through these names, and never by import. */
 export type Routes = {
@@ -23,6 +23,8 @@ export type Routes = {
   Apply: undefined;
   EditProfile: { step: StepName };
   Address: OfBooking;
+  Guarantee: OfBooking;
+  Claim: OfBooking;
   Reschedule: OfBooking;
   Booking: OfBooking;
   Checklist: OfBooking;
@@ -45,7 +47,15 @@ const PATHS = {
   SignIn: 'sign-in',
   ChooseRole: 'role',
   Demo: 'demo',
-  Home: { screens: { Main: '', Agenda: 'agenda', Activity: 'activity', Settings: 'settings' } },
+  Home: {
+    screens: {
+      Main: '',
+      Agenda: 'agenda',
+      Earnings: 'earnings',
+      Activity: 'activity',
+      Settings: 'settings',
+    },
+  },
   NewRequest: 'request',
   Specialists: 'specialists',
   Specialist: 'specialists/:specialistId',
@@ -53,6 +63,8 @@ const PATHS = {
   Card: 'card',
   Profile: 'profile',
   Apply: 'apply',
+  Guarantee: 'bookings/:bookingId/guarantee',
+  Claim: 'bookings/:bookingId/claim',
   EditProfile: 'profile/:step',
   Address: 'bookings/:bookingId/address',
   Reschedule: 'bookings/:bookingId/slot',

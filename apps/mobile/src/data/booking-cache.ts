@@ -12,7 +12,7 @@ export const bookingKeys = {
 /** Answers can arrive out of order, and an older state must not replace a newer one. */
 export function cacheBooking(queryClient: QueryClient, booking: Booking): void {
   queryClient.setQueryData<Booking>(bookingKeys.one(booking.id), (known) =>
-    known && known.movedAt >= booking.movedAt ? undefined : booking,
+    known && known.movedAt > booking.movedAt ? undefined : booking,
   );
 }
 

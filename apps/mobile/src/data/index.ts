@@ -23,3 +23,5 @@ export { useDraft } from './drafts';
 export type { JobPicture } from './outbox/pictures';
 export { usePlaceSearch } from './places';
 export { pictureCopy } from './picture-copy';
+export { forgetDocuments, sendDocuments, useCapture, useDocumentUris } from './documents';
+export { useSharePdf } from './pdfs';

@@ -14,6 +14,7 @@ export type Stage =
   | 'pricedAsAsked'
   | 'disputed'
   | 'charging'
+  | 'challenged'
   | 'cardDeclined'
   | 'paid'
   | 'free'
@@ -33,6 +34,7 @@ export function stageOf(booking: Booking): Stage {
       if (booking.disputed) return 'disputed';
       return booking.negotiatedCents < booking.askingCents ? 'priced' : 'pricedAsAsked';
     case 'price_confirmed':
+      if (booking.payment?.needsAction) return 'challenged';
       return booking.payment?.status === 'failed' ? 'cardDeclined' : 'charging';
     case 'paid':
     case 'closed':

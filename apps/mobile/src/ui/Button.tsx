@@ -12,6 +12,8 @@ const KINDS = {
   text: { ink: 'brand', ground: null },
 } as const satisfies Record<string, { ink: keyof Palette; ground: keyof Palette | null }>;
 
+const DISABLED = { ink: 'muted', ground: 'fill' } as const;
+
 interface Props {
   label: string;
   onPress: () => unknown;
@@ -19,6 +21,8 @@ interface Props {
   icon?: Icon;
   /** Shows progress, and ignores a second tap. */
   busy?: boolean;
+  /** Whoever sets this says why, beside the button. */
+  disabled?: boolean;
   grow?: boolean;
 }
 
@@ -28,14 +32,15 @@ export function Button({
   kind = 'primary',
   icon: Glyph,
   busy,
+  disabled,
   grow,
 }: Props): ReactNode {
   const colors = useColors();
-  const { ink, ground } = KINDS[kind];
+  const { ink, ground } = disabled ? DISABLED : KINDS[kind];
   return (
     <Touchable
       onPress={onPress}
-      disabled={busy}
+      disabled={busy === true || disabled}
       aria-busy={busy}
       aria-label={label}
       style={[

@@ -26,7 +26,7 @@ export function useTypedForm<Typed extends FieldValues, Values>(
   return useForm({ resolver: valibotResolver(schema), defaultValues });
 }
 
-interface Draft<Typed> {
+export interface Draft<Typed> {
   value: Typed;
   set: (value: Typed) => void;
   clear: () => void;

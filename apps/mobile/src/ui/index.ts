@@ -36,3 +36,5 @@ export { Thumbnail } from './Thumbnail';
 export { AddressFields, BILLING_ADDRESS } from './AddressFields';
 export { hasMap, MapFrame } from './MapFrame';
 export { PickField } from './PickField';
+export { ThumbnailRow } from './ThumbnailRow';
+export { WriteSheet } from './WriteSheet';

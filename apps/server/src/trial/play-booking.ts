@@ -11,6 +11,7 @@ import { searchTowns } from '../modules/places';
 import { listSlots, requireOwnProfile } from '../modules/specialists';
 import type { Server } from '../server';
 import { sampleAnswers, SUMMARIES, type SampleCar } from './sample-cars';
+import { playClaim } from './sample-claim';
 import { addSamplePictures } from './sample-pictures';
 
 /** How many checkpoints the inspection in progress has left. */
@@ -75,6 +76,8 @@ export async function playBooking(cast: Cast, car: SampleCar, today: Date): Prom
   await later(47, (tx) => confirmPrice(tx, buyer, { ...price, feeCents: priced.feeCents ?? 0 }));
   await server.finishJobs();
   await saveCard(server.ctx, buyer, { token: 'test_success' });
+  clock.set(after(clock.now(), car.claimed ? 12 * DAY_MS : 0));
+  if (car.claimed) await playClaim(server, buyer, booking.id);
 }
 
 async function request(tx: Transaction, cast: Cast, car: SampleCar): Promise<Booking> {

@@ -22,6 +22,7 @@ export interface SampleCar {
   opinion?: Opinion;
   negotiatedCents?: number;
   cardDeclines?: true;
+  claimed?: true;
   question?: readonly [asked: string, reply: string];
 }
 
@@ -44,6 +45,15 @@ function car(name: string, year: number, mileageKm: number, more: Partial<Vehicl
 
 /** Oldest first. Plates in ZZ have not been issued. */
 export const SAMPLE_CARS: readonly SampleCar[] = [
+  {
+    vehicle: car('Nissan Qashqai', 2018, 91_000),
+    town: 'Yvetot',
+    askingCents: 14_800_00,
+    stage: 'confirmed',
+    negotiatedCents: 13_700_00,
+    claimed: true,
+    daysAgo: 75,
+  },
   {
     vehicle: car('Ford Fiesta', 2015, 104_000),
     town: 'Fécamp',

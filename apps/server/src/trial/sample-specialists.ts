@@ -77,8 +77,6 @@ async function addSpecialist(tx: Transaction, base: Commune, index: number): Pro
       commune,
       timeZone,
       weeklySlots: days.flatMap((day) => pick(HOURS, index).map((hour) => (day * 24 + hour) * 60)),
-      ratingSum: reviews.reduce((sum, { rating }) => sum + rating, 0),
-      reviewCount: reviews.length,
       siret: SIRET,
       mandateAcceptedAt: tx.clock.now(),
       legalName: `${firstName} ${lastName} (personne fictive)`,

@@ -35,13 +35,13 @@ export const Application = v.object({
   radiusKm: valueFields.radiusKm,
   /** In minutes from Monday 00:00, local time. */
   weeklySlots: minutesBelow(7 * DAY_MINUTES, 7 * 24),
-  proofIds: v.pipe(v.array(Id), v.maxLength(LIMITS.proofs)),
+  proofIds: v.pipe(v.array(Id), v.maxLength(LIMITS.documents)),
   /** Lets the platform issue invoices in the specialist's name. */
   acceptsMandate: v.literal(true, 'must_accept'),
 });
 export type Application = v.InferOutput<typeof Application>;
 
-const DOCUMENT_KINDS = ['portrait', 'proof'] as const;
+const DOCUMENT_KINDS = ['portrait', 'proof', 'claim'] as const;
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 export const OwnProfile = v.object({
@@ -96,10 +96,9 @@ export const application = {
   }),
   uploadDocument: endpoint({
     method: 'PUT',
-    path: '/me/specialist/documents/:documentId',
-    summary:
-      'Send a portrait or a proof of qualification, for the next save of the profile to name',
-    access: 'specialist',
+    path: '/me/documents/:documentId',
+    summary: 'Send a picture, for a profile or a claim to name afterwards',
+    access: 'signedIn',
     upload: true,
     input: v.object({ documentId: Id, kind: v.picklist(DOCUMENT_KINDS) }),
     output: v.object({ stored: Id }),

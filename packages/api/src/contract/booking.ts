@@ -44,12 +44,19 @@ export const TimelineEvent = v.object({
 });
 export type TimelineEvent = v.InferOutput<typeof TimelineEvent>;
 
-export const DECLINE_REASONS = ['declined', 'insufficient_funds', 'expired_card'] as const;
+export const DECLINE_REASONS = [
+  'declined',
+  'insufficient_funds',
+  'expired_card',
+  'authentication_failed',
+] as const;
 export type DeclineReason = (typeof DECLINE_REASONS)[number];
 
 const Payment = v.object({
   status: v.picklist(['pending', 'succeeded', 'failed', 'refunded']),
   declineReason: v.nullable(v.picklist(DECLINE_REASONS)),
+  /** The bank is waiting for the buyer to answer its 3-D Secure challenge. */
+  needsAction: v.boolean(),
   startedAt: Instant,
 });
 
@@ -107,6 +114,19 @@ export const Booking = v.object({
   /** The latest attempt. */
   payment: v.nullable(Payment),
   invoice: v.nullable(Invoice),
+  creditNotes: v.array(Invoice),
+  /** When the buyer gave notice of withdrawing from the contract. */
+  withdrawnAt: v.nullable(Instant),
+  /** Stays true if the review is later removed. */
+  reviewed: v.boolean(),
+  review: v.nullable(
+    v.object({
+      rating: Integer,
+      comment: v.string(),
+      reply: v.nullable(v.string()),
+      flagged: v.boolean(),
+    }),
+  ),
   /** Oldest first. */
   timeline: v.array(TimelineEvent),
 });

@@ -1,6 +1,8 @@
 import { accounts } from './accounts';
+import { afterSale } from './after-sale';
 import { application } from './application';
 import { bookings } from './bookings';
+import { earnings } from './earnings';
 import { inspections } from './inspections';
 import { notifications } from './notifications';
 import { payments } from './payments';
@@ -13,8 +15,10 @@ import { visit } from './visit';
 /** Every endpoint, by the name that it has in the client and in OpenAPI. */
 export const contract = {
   ...accounts,
+  ...afterSale,
   ...application,
   ...bookings,
+  ...earnings,
   ...inspections,
   ...notifications,
   ...payments,

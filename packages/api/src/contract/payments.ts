@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { endpoint } from '../endpoint';
+import { Booking } from './booking';
 import { aMove, OneBooking } from './bookings';
-import { Id, Integer, Nothing } from './primitives';
+import { Done, Id, Integer, Nothing } from './primitives';
 
 /** The local provider's cards. Each stands for an outcome; none has a real number. */
 export const TEST_CARDS = [
@@ -9,6 +10,13 @@ export const TEST_CARDS = [
   'test_declined',
   'test_insufficient_funds',
   'test_expired',
+  'test_3d_secure',
+  'test_timeout_before',
+  'test_timeout_after',
+  'test_callback_late',
+  'test_callback_doubled',
+  'test_callback_lost',
+  'test_transfer_fails',
 ] as const;
 export type TestCard = (typeof TEST_CARDS)[number];
 
@@ -36,6 +44,30 @@ export const payments = {
     access: 'buyer',
     input: v.object({ token: v.pipe(v.string(), v.regex(/^[a-z]\w{0,127}$/i)) }),
     output: Card,
+  }),
+  removeCard: endpoint({
+    method: 'DELETE',
+    path: '/me/card',
+    summary: 'Remove one’s card',
+    access: 'buyer',
+    input: Nothing,
+    output: Done,
+  }),
+  getInvoicePdf: endpoint({
+    method: 'POST',
+    path: '/bookings/:bookingId/invoice/pdf',
+    summary: 'Have the invoice or a credit note made into a PDF; ask again until there is a link',
+    access: 'bookingParty',
+    input: v.object({ bookingId: Id, number: v.pipe(v.string(), v.maxLength(40)) }),
+    output: v.object({ url: v.nullable(v.string()) }),
+  }),
+  completePaymentAction: endpoint({
+    method: 'POST',
+    path: '/bookings/:bookingId/payment/action',
+    summary: 'Pass on the answer to the bank’s 3-D Secure challenge',
+    access: 'bookingBuyer',
+    input: v.object({ bookingId: Id, response: v.pipe(v.string(), v.maxLength(500)) }),
+    output: Booking,
   }),
   confirmPrice: endpoint({
     ...aMove,

@@ -42,6 +42,8 @@ export const Review = v.object({
   author: v.string(),
   rating: Integer,
   comment: v.string(),
+  /** The specialist's. */
+  reply: v.nullable(v.string()),
   inspectedAt: Instant,
   createdAt: Instant,
 });

@@ -10,7 +10,12 @@ export type TicketKind =
   | 'price_dispute'
   | 'payment_declined'
   | 'payment_unknown'
-  | 'payment_overdue';
+  | 'payment_overdue'
+  | 'transfer_failing'
+  | 'refund_failed'
+  | 'discrepancy'
+  | 'contract_withdrawal'
+  | 'review_flagged';
 
 export type DeadlineEffect =
   { move: Move } | { remind: 'visit' | 'negotiation' } | { ticket: TicketKind };

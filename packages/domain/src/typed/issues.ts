@@ -4,6 +4,7 @@ import * as v from 'valibot';
 export type FieldIssue =
   | 'required'
   | 'pick_one'
+  | 'pick_stars'
   | 'must_accept'
   | 'proof_needed'
   | 'experience_too_high'

@@ -15,6 +15,8 @@ export interface DateFormats {
   time: (instant: Instant, zone?: string) => string;
   /** The same, for minutes from midnight. */
   timeOfDay: (minutes: number) => string;
+  /** "Janvier 2027", from "2027-01". */
+  month: (yearAndMonth: string) => string;
   /** "Samedi" */
   weekday: (instant: Instant, zone?: string) => string;
   /** "2027-01-09" */
@@ -78,6 +80,7 @@ export function dateFormats(language: Language): DateFormats {
   const dayOfMonth = dated({ month: 'long' });
   const shortDate = dated({ month: 'short' });
   const weekday = pattern(LOCALES[language], { weekday: 'long' });
+  const monthAndYear = pattern(LOCALES[language], { month: 'long', year: 'numeric' });
   const shortWeekday = pattern(LOCALES[language], { weekday: 'short' });
 
   const time: DateFormats['time'] = (instant, zone) => {
@@ -95,6 +98,7 @@ export function dateFormats(language: Language): DateFormats {
     time,
     daysAhead,
     localDay,
+    month: (yearAndMonth) => capitalised(monthAndYear(`${yearAndMonth}-01`, 'UTC')),
     timeOfDay: (minutes) => time(new Date(minutes * MINUTE_MS), 'UTC'),
     weekday: (instant, zone) => capitalised(weekday(instant, zone)),
     shortDay: (instant, zone, now) => {

@@ -34,10 +34,24 @@ export const activity = defineMessages({
       entered: '{{name}} a saisi le prix négocié : à vous de confirmer.',
       disputed: '{{name}} conteste le prix.',
       confirmed: '{{name}} a confirmé le prix.',
+      corrected: 'L’assistance a corrigé le prix.',
     },
     payment: {
       failed: 'Le paiement a été refusé. Changez de carte.',
       succeeded: 'La commission est payée.',
+      action: 'Votre banque attend votre validation.',
+      refunded: 'Un remboursement a été effectué. L’avoir est disponible.',
+    },
+    withdrawal: {
+      acknowledged: 'Nous avons bien reçu votre rétractation.',
+    },
+    claim: {
+      filed: '{{name}} fait jouer la garantie. Vous pouvez répondre.',
+      replied: '{{name}} a répondu à votre réclamation.',
+      decided: 'La réclamation a reçu une décision.',
+    },
+    review: {
+      left: '{{name}} a laissé un avis.',
     },
     reminder: {
       visit: 'Rappel : l’inspection a lieu dans moins de 24 h.',
@@ -76,10 +90,24 @@ export const activity = defineMessages({
       entered: '{{name}} has entered the negotiated price for you to confirm.',
       disputed: '{{name}} disputes the price.',
       confirmed: '{{name}} has confirmed the price.',
+      corrected: 'Support has corrected the price.',
     },
     payment: {
       failed: 'The payment was declined. Change your card.',
       succeeded: 'The fee has been paid.',
+      action: 'Your bank is waiting for your approval.',
+      refunded: 'A refund has been made. The credit note is ready.',
+    },
+    withdrawal: {
+      acknowledged: 'We have received your withdrawal.',
+    },
+    claim: {
+      filed: '{{name}} is claiming under the guarantee. You can reply.',
+      replied: '{{name}} has replied to your claim.',
+      decided: 'The claim has been decided.',
+    },
+    review: {
+      left: '{{name}} has left a review.',
     },
     reminder: {
       visit: 'Reminder: the inspection is within 24 hours.',

@@ -42,10 +42,14 @@ export const errors = defineMessages({
     large_saving_unconfirmed: 'Cette économie dépasse 30 % et doit être confirmée.',
     payment_pending: 'Un paiement est déjà en cours. Attendez son résultat.',
     card_refused: 'Cette carte a été refusée. Essayez-en une autre.',
+    refund_too_large: 'Un remboursement ne peut pas dépasser la commission payée.',
+    guarantee_over: 'La garantie de ce rapport est terminée.',
+    claim_already_open: 'Une réclamation est déjà à l’étude. Attendez sa décision.',
+    already_reviewed: 'Vous avez déjà donné votre avis sur cette inspection.',
     checklist_incomplete: 'Il manque des réponses dans la liste des points.',
     answers_conflict:
       'Un autre appareil a répondu autrement à certains points. Tranchez, puis renvoyez.',
-    pictures_missing: 'Des photos ne sont pas arrivées. Vérifiez-les, puis renvoyez le rapport.',
+    pictures_missing: 'Des photos ne sont pas arrivées. Vérifiez-les, puis renvoyez.',
     file_too_large: 'Cette image dépasse {{megabytes}} Mo.',
     too_many_pixels: 'Cette image dépasse {{megapixels}} mégapixels.',
     not_a_picture: 'Ce fichier n’est pas une image lisible. Reprenez la photo.',
@@ -56,8 +60,7 @@ export const errors = defineMessages({
     storage_full:
       'Nos serveurs manquent de place. Vos photos restent sur cet appareil et partiront plus tard.',
     camera_denied: 'Vigie n’a pas accès à l’appareil photo. Choisissez dans la photothèque.',
-    too_many_proofs:
-      '{{proofs}} justificatifs au plus : les pages suivantes n’ont pas été gardées.',
+    too_many_documents: '{{proofs}} images au plus : les suivantes n’ont pas été gardées.',
     camera_failed:
       'L’appareil photo n’a pas répondu. Réessayez, ou choisissez dans la photothèque.',
   },
@@ -102,10 +105,14 @@ export const errors = defineMessages({
     large_saving_unconfirmed: 'This saving is above 30% and has to be confirmed.',
     payment_pending: 'A payment is already under way. Wait for its result.',
     card_refused: 'This card was refused. Try another.',
+    refund_too_large: 'A refund cannot be more than the fee that was paid.',
+    guarantee_over: 'The guarantee on this report has ended.',
+    claim_already_open: 'A claim is already being looked at. Wait for its decision.',
+    already_reviewed: 'You have already reviewed this inspection.',
     checklist_incomplete: 'Some checkpoints have no answer.',
     answers_conflict:
       'Another device answered some points differently. Settle them, then submit again.',
-    pictures_missing: 'Some photos have not arrived. Check them, then submit again.',
+    pictures_missing: 'Some photos have not arrived. Check them, then send again.',
     file_too_large: 'This picture is larger than {{megabytes}} MB.',
     too_many_pixels: 'This picture has more than {{megapixels}} megapixels.',
     not_a_picture: 'This file is not a readable picture. Take the photo again.',
@@ -116,7 +123,7 @@ export const errors = defineMessages({
     storage_full:
       'Our servers are short of room. Your photos stay on this device and will be sent later.',
     camera_denied: 'Vigie cannot use the camera. Choose from the photo library.',
-    too_many_proofs: 'At most {{proofs}} proofs: the pages after those were not kept.',
+    too_many_documents: 'At most {{proofs}} pictures: the ones after those were not kept.',
     camera_failed: 'The camera did not respond. Try again, or choose from the photo library.',
   },
 });

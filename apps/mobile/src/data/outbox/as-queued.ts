@@ -20,6 +20,8 @@ export function asQueued(booking: Booking, waiting: readonly Entry[]): Booking {
         feeCents: computeFee({ ...next, negotiatedCents }),
       };
     }
+    if (entry.kind === 'review' && !next.reviewed)
+      return { ...next, reviewed: true, review: { ...entry.review, reply: null, flagged: false } };
     return next;
   }, booking);
 }

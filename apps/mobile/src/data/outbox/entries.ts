@@ -17,6 +17,7 @@ export type Write = { bookingId: string } & (
       pictureIds: string[];
     }
   | { kind: 'price'; price: Price }
+  | { kind: 'review'; review: { rating: number; comment: string } }
 );
 
 export type Entry<Kind extends Write['kind'] = Write['kind']> = Extract<Write, { kind: Kind }> & {

@@ -15,7 +15,7 @@ interface Surroundings {
   onBooking: (booking: Booking) => void;
 }
 
-/** All that a specialist does on a job, none of which needs a connection. */
+/** What is done on a booking without needing a connection: a specialist's whole job, a buyer's review. */
 export class Fieldwork {
   readonly outbox: Outbox;
   readonly answers: Answers;
@@ -43,7 +43,9 @@ export class Fieldwork {
   }
 
   hasWork(bookingId: string): boolean {
-    const queued = this.outbox.entries(bookingId).some(({ kind }) => kind !== 'start');
+    const queued = this.outbox
+      .entries(bookingId)
+      .some(({ kind }) => kind === 'answer' || kind === 'picture');
     return queued || this.answers.confirmed.values(bookingId).length > 0;
   }
 
@@ -82,7 +84,7 @@ export class Fieldwork {
     return new Map([[first, 'acknowledged']]);
   }
 
-  private send(entry: Entry<'start' | 'submit' | 'price'>): Promise<Booking> {
+  private send(entry: Entry<'start' | 'submit' | 'price' | 'review'>): Promise<Booking> {
     const { api } = this.around;
     const { bookingId, idempotencyKey } = entry;
     switch (entry.kind) {
@@ -103,6 +105,8 @@ export class Fieldwork {
           { idempotencyKey },
         );
       }
+      case 'review':
+        return api.leaveReview({ bookingId, ...entry.review }, { idempotencyKey });
       case 'price':
         return api.enterPrice({ bookingId, ...entry.price }, { idempotencyKey });
     }

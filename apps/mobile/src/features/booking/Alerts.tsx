@@ -11,10 +11,10 @@ import { dotted, ErrorNotice, Notice, Row, Rows, useWords } from '../../ui';
 
 /** What needs saying before anything else: a declined card, work not sent, why it ended. */
 export const Alerts = observer(function Alerts({ booking }: { booking: Booking }): ReactNode {
-  const { t } = useWords();
+  const { t, format } = useWords();
   const { user, fieldwork } = useAccount();
   const navigation = useNavigation();
-  const { payment, endReason, status } = booking;
+  const { payment, endReason, status, withdrawnAt } = booking;
 
   const entries = fieldwork.outbox.entries(booking.id);
   const refused = entries.find((entry) => entry.refused)?.refused;
@@ -35,6 +35,14 @@ export const Alerts = observer(function Alerts({ booking }: { booking: Booking }
         <Notice
           tone="warning"
           text={t('booking.beyondRadius', { name: booking.specialist.firstName })}
+        />
+      )}
+      {withdrawnAt && (
+        <Notice
+          text={t('booking.withdrawal.received', {
+            date: format.date(withdrawnAt),
+            time: format.time(withdrawnAt),
+          })}
         />
       )}
       {endReason && <Notice text={dotted(t(`booking.reasons.${endReason}`), booking.endNote)} />}

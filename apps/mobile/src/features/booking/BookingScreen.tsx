@@ -28,10 +28,12 @@ import { BuyerActions } from './BuyerActions';
 import { Documents } from './Documents';
 import { PricePanel } from './PricePanel';
 import { Proposal } from './Proposal';
+import { ReviewCard } from './ReviewCard';
 import { SpecialistActions } from './SpecialistActions';
 import { Timeline } from './Timeline';
 import { useNextStep } from './use-next-step';
 import { Visit } from './Visit';
+import { Withdrawal } from './Withdrawal';
 
 type Props = StaticScreenProps<{ bookingId: string }> & {
   /** Accept and Decline, the same as on the list of jobs. */
@@ -76,8 +78,10 @@ export const BookingScreen = observer(function BookingScreen({
           />
         </Rows>
       )}
+      <ReviewCard booking={booking} />
       <Timeline booking={booking} />
       <Visit booking={booking} />
+      <Withdrawal booking={booking} />
     </Screen>
   );
 });

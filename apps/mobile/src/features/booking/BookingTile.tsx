@@ -29,7 +29,7 @@ const STEPS: readonly BookingStatus[] = [
 ];
 
 export function needsBuyer(booking: Booking): boolean {
-  return ['priced', 'pricedAsAsked', 'cardDeclined'].includes(stageOf(booking));
+  return ['priced', 'pricedAsAsked', 'challenged', 'cardDeclined'].includes(stageOf(booking));
 }
 
 export function BookingTile({ booking }: { booking: Booking }): ReactNode {
@@ -64,8 +64,8 @@ function CallToAct({ booking }: { booking: Booking }): ReactNode {
   return (
     <Inline>
       <Text color="brand" strong grow>
-        {stageOf(booking) === 'cardDeclined'
-          ? t('booking.home.toPay')
+        {booking.payment
+          ? t(booking.payment.needsAction ? 'booking.home.toApprove' : 'booking.home.toPay')
           : t('booking.home.toConfirm', { price: format.money(booking.negotiatedCents ?? 0) })}
       </Text>
       <ChevronRight size={20} color={useColors().brand} />

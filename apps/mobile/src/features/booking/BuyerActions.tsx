@@ -4,7 +4,8 @@ import { holdsSlot, NO_PURCHASE_REASONS } from '@vigie/domain';
 import { useState, type ReactNode } from 'react';
 import { dealOf, useAccount, useCan, useMove } from '../../data';
 import { Button, ConfirmSheet, Inline, useWords } from '../../ui';
-import { DisputeSheet } from './DisputeSheet';
+import { Challenge } from './Challenge';
+import { MessageSheet } from './MessageSheet';
 import { ConfirmButton, PayButton } from './PayButton';
 import { ReasonSheet } from './ReasonSheet';
 
@@ -36,6 +37,7 @@ export function BuyerActions({ booking }: { booking: Booking }): ReactNode {
   return (
     <>
       {deal && can('confirmPrice') && <ConfirmButton bookingId={bookingId} deal={deal} />}
+      {deal && booking.payment?.needsAction && <Challenge bookingId={bookingId} deal={deal} />}
       {deal && can('pay') && <PayButton bookingId={bookingId} deal={deal} />}
       {!deal && booking.opinion && (
         <Button
@@ -71,7 +73,9 @@ export function BuyerActions({ booking }: { booking: Booking }): ReactNode {
           onClose={onClose}
         />
       )}
-      {asked === 'dispute' && <DisputeSheet booking={booking} onClose={onClose} />}
+      {asked === 'dispute' && (
+        <MessageSheet bookingId={bookingId} about="booking.dispute" onClose={onClose} />
+      )}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { LargeSavingSheet } from './LargeSavingSheet';
 /** Confirming charges, so the button names the amount. */
 export function ConfirmButton({ bookingId, deal }: { bookingId: string; deal: Deal }): ReactNode {
   const { t, format } = useWords();
+  const navigation = useNavigation();
   const confirm = useMove(useAccount().api.confirmPrice);
   // The figures that were asked about: if they change meanwhile, the answer is not for the new ones.
   const [asking, setAsking] = useState<Deal | null>(null);
@@ -23,6 +24,13 @@ export function ConfirmButton({ bookingId, deal }: { bookingId: string; deal: De
   return (
     <>
       <ErrorNotice error={confirm.error} />
+      {confirm.error?.message === 'card_required' && (
+        <Button
+          kind="secondary"
+          label={t('payment.title')}
+          onPress={() => navigation.navigate('Card')}
+        />
+      )}
       <Button
         label={
           feeCents > 0

@@ -49,7 +49,13 @@ export const JobTile = observer(function JobTile({ booking }: { booking: Booking
   );
 });
 
-const AWAITING_BUYER: readonly Stage[] = ['priced', 'pricedAsAsked', 'charging', 'cardDeclined'];
+const AWAITING_BUYER: readonly Stage[] = [
+  'priced',
+  'pricedAsAsked',
+  'charging',
+  'challenged',
+  'cardDeclined',
+];
 
 export const PastJobRow = observer(function PastJobRow({
   booking,

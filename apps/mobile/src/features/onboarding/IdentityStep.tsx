@@ -1,9 +1,9 @@
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { useCapture, useDocumentUris } from '../../data';
 import { Avatar, Button, ErrorNotice, FormField, Inline, useWords } from '../../ui';
 import type { StepProps } from './application-form';
-import { useCapture, useDocumentUris } from './use-documents';
 
 export function IdentityStep({ control }: StepProps): ReactNode {
   const { t } = useWords();

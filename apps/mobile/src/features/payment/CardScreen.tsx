@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { TEST_CARDS, type TestCard } from '@vigie/api';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CARD_KEY, useAccount, useCard, useCommand } from '../../data';
@@ -9,6 +10,7 @@ import {
   Button,
   Choice,
   ErrorNotice,
+  IconButton,
   Notice,
   Row,
   Rows,
@@ -28,9 +30,14 @@ export function CardScreen(): ReactNode {
     navigation.goBack();
   });
 
+  const remove = useCommand(async () => {
+    await api.removeCard({});
+    queryClient.setQueryData(CARD_KEY, { card: null });
+  });
+
   const footer = (
     <>
-      <ErrorNotice error={save.error} />
+      <ErrorNotice error={save.error ?? remove.error} />
       <Button label={t('payment.save')} busy={save.busy} onPress={() => save.run(token)} />
     </>
   );
@@ -38,7 +45,19 @@ export function CardScreen(): ReactNode {
     <Screen large title={t('payment.title')} subtitle={t('payment.lead')} footer={footer}>
       {card && (
         <Rows>
-          <Row icon={CreditCard} title={t('payment.saved', card)} />
+          <Row
+            icon={CreditCard}
+            title={t('payment.saved', card)}
+            detail={t('payment.expires', { month: card.expiryMonth, year: card.expiryYear })}
+            trailing={
+              <IconButton
+                on="surface"
+                icon={Trash2}
+                label={t('payment.remove')}
+                onPress={() => remove.run(null)}
+              />
+            }
+          />
         </Rows>
       )}
       <Notice tone="brand" icon={FlaskConical} text={t('common.noMoneyMoves')} />

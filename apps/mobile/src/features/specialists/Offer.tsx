@@ -19,27 +19,27 @@ export function Offer({
   const { timeZone } = request.place;
   const { feeCents, savingCents } = settle(exampleDeal(request.askingCents, rateBp));
   return (
-    <Inline gap="s" wrap>
-      <Stack gap="none" style={{ flexGrow: 1, flexBasis: 150 }}>
+    <Stack gap="none">
+      <Inline gap="s" wrap style={{ justifyContent: 'space-between' }}>
         <Text variant="callout" color="muted">
           <Text strong>{format.rate(rateBp)}</Text> {t('specialists.ofSaving')}
         </Text>
-        <Text variant="footnote" color="muted">
-          {t('specialists.inEuros', {
-            fee: format.money(feeCents),
-            saving: format.money(savingCents),
-          })}
-        </Text>
-      </Stack>
-      {nextSlot ? (
-        <Badge
-          tone="brand"
-          icon={Calendar}
-          label={`${format.shortDay(nextSlot, timeZone, now)} ${format.time(nextSlot, timeZone)}`}
-        />
-      ) : (
-        <Badge label={t('specialists.noSlot')} />
-      )}
-    </Inline>
+        {nextSlot ? (
+          <Badge
+            tone="brand"
+            icon={Calendar}
+            label={`${format.shortDay(nextSlot, timeZone, now)} ${format.time(nextSlot, timeZone)}`}
+          />
+        ) : (
+          <Badge label={t('specialists.noSlot')} />
+        )}
+      </Inline>
+      <Text variant="footnote" color="muted">
+        {t('specialists.inEuros', {
+          fee: format.money(feeCents),
+          saving: format.money(savingCents),
+        })}
+      </Text>
+    </Stack>
   );
 }

@@ -23,7 +23,7 @@ export function Reviews({ specialist }: { specialist: Specialist }): ReactNode {
       {reviews?.length === 0 && (
         <Notice text={t('specialists.noReviews', { name: specialist.firstName })} />
       )}
-      {reviews?.map(({ id, author, rating, comment, createdAt, inspectedAt }) => (
+      {reviews?.map(({ id, author, rating, comment, reply, createdAt, inspectedAt }) => (
         <Card key={id}>
           <Stack gap="xs">
             <Inline>
@@ -32,7 +32,10 @@ export function Reviews({ specialist }: { specialist: Specialist }): ReactNode {
               </Text>
               <Stars rating={rating} />
             </Inline>
-            <Text variant="callout">{comment}</Text>
+            {comment !== '' && <Text variant="callout">{comment}</Text>}
+            {reply !== null && (
+              <Notice text={t('review.replyOf', { name: specialist.firstName, reply })} />
+            )}
             <Text variant="footnote" color="muted">
               {t('specialists.reviewDates', {
                 written: format.date(createdAt),

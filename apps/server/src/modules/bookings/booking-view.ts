@@ -9,7 +9,10 @@ export type Person = Pick<Selectable<Tables['users']>, 'id' | 'firstName' | 'las
 export type BookingRow = Selectable<Tables['bookings']> &
   Omit<Tables['vehicles'], 'id'> &
   Pick<Tables['slots'], 'startsAt' | 'endsAt'> &
-  Pick<Booking, 'timeline' | 'payment' | 'invoice'> & { buyer: Person; specialist: Person };
+  Pick<Booking, 'timeline' | 'payment' | 'invoice' | 'creditNotes' | 'review'> & {
+    buyer: Person;
+    specialist: Person;
+  };
 
 /** Names each field that leaves the server, and holds back what this party may not see yet. */
 export function bookingView(row: BookingRow, caller: Caller): Booking {
@@ -59,6 +62,14 @@ export function bookingView(row: BookingRow, caller: Caller): Booking {
     endNote: row.endNote,
     payment: row.payment,
     invoice: row.invoice,
+    creditNotes: row.creditNotes,
+    withdrawnAt: row.withdrawnAt?.toISOString() ?? null,
+    reviewed: row.reviewed,
+    // That it was flagged is between the specialist and support.
+    review: row.review && {
+      ...row.review,
+      flagged: row.review.flagged && caller.id === row.specialistId,
+    },
     timeline: row.timeline,
   };
 }

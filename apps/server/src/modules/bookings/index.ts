@@ -7,9 +7,11 @@ import { plainMove } from './plain-move';
 import { getBooking, listBookings } from './read-bookings';
 import { acceptSlot, listOtherSlots, proposeSlot, refuseSlot } from './reschedule';
 import { runDeadlines } from './run-deadlines';
+import { withdrawFromContract } from './withdraw-from-contract';
 
+export { settleDispute } from './settle-dispute';
 export { lockBooking, type LockedBooking } from './lock-booking';
-export { amend, checkMove, move } from './move';
+export { amend, announce, checkMove, move } from './move';
 export { createBooking, enterPrice, getBooking, plainMove };
 
 export const bookings: Module = {
@@ -28,6 +30,7 @@ export const bookings: Module = {
     route(contract.proposeSlot, proposeSlot),
     route(contract.acceptSlot, acceptSlot),
     route(contract.refuseSlot, refuseSlot),
+    route(contract.withdrawFromContract, withdrawFromContract),
     route(contract.enterPrice, enterPrice),
     route(contract.disputePrice, disputePrice),
   ],

@@ -5,7 +5,9 @@ import type { Transaction } from '../../infra/context';
 import type { Tables } from '../../infra/database/engine';
 import { refusal } from '../../infra/refusal';
 
-export type LockedBooking = Selectable<Tables['bookings']> & BookingFacts & Powertrain;
+export type LockedBooking = Selectable<Tables['bookings']> &
+  BookingFacts &
+  Powertrain & { make: string; model: string };
 
 export function partyColumn(caller: Caller): 'buyerId' | 'specialistId' {
   return caller.role === 'specialist' ? 'specialistId' : 'buyerId';
@@ -22,7 +24,7 @@ export async function lockBooking(
     .innerJoin('slots', 'slots.id', 'slotId')
     .innerJoin('vehicles', 'vehicles.id', 'vehicleId')
     .selectAll('bookings')
-    .select(['startsAt as slotStart', 'fuel', 'gearbox'])
+    .select(['startsAt as slotStart', 'make', 'model', 'fuel', 'gearbox'])
     .where('bookings.id', '=', bookingId)
     .forNoKeyUpdate('bookings');
   const own =

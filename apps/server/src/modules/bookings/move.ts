@@ -93,9 +93,14 @@ async function write(
     .set({ ...columns, nextDeadlineAt })
     .where('id', '=', booking.id)
     .execute();
+  await announce(tx, booking);
+  return { ...next, nextDeadlineAt };
+}
+
+/** Has both parties' screens fetch the booking again, once the transaction commits. */
+export async function announce(tx: Transaction, booking: LockedBooking): Promise<void> {
   await tx.broadcast({
     to: [booking.buyerId, booking.specialistId],
     event: { type: 'booking.changed', bookingId: booking.id },
   });
-  return { ...next, nextDeadlineAt };
 }

@@ -30,17 +30,29 @@ const timeline = sql<Booking['timeline']>`(
 
 const payment = sql<Booking['payment']>`(
   select json_build_object(
-    'status', status, 'declineReason', decline_reason, 'startedAt', ${instant('createdAt')}
+    'status', status, 'declineReason', decline_reason, 'startedAt', ${instant('createdAt')},
+    'needsAction', needs_action and status = 'pending'
   )
   from payments where booking_id = bookings.id order by attempt desc limit 1
 )`;
 
+const invoiceFields = sql`json_build_object(
+  'number', number, 'amountCents', amount_cents, 'vatCents', vat_cents,
+  'issuedAt', ${instant('issuedAt')}, 'test', test
+)`;
+
 const invoice = sql<Booking['invoice']>`(
-  select json_build_object(
-    'number', number, 'amountCents', amount_cents, 'vatCents', vat_cents,
-    'issuedAt', ${instant('issuedAt')}, 'test', test
-  )
-  from invoices where booking_id = bookings.id
+  select ${invoiceFields} from invoices where booking_id = bookings.id and corrects is null
+)`;
+
+const creditNotes = sql<Booking['creditNotes']>`(
+  select coalesce(json_agg(${invoiceFields} order by number), '[]')
+  from invoices where booking_id = bookings.id and corrects is not null
+)`;
+
+const review = sql<Booking['review']>`(
+  select json_build_object('rating', rating, 'comment', comment, 'reply', reply, 'flagged', flagged)
+  from reviews where booking_id = bookings.id
 )`;
 
 /** One query gives the whole of a booking. */
@@ -60,6 +72,7 @@ function ownBookings(
       person('bookings.specialistId').as('specialist'),
     ])
     .select([timeline.as('timeline'), payment.as('payment'), invoice.as('invoice')])
+    .select([creditNotes.as('creditNotes'), review.as('review')])
     .where(`bookings.${partyColumn(caller)}`, '=', caller.id);
 }
 

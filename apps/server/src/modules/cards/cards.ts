@@ -26,6 +26,11 @@ export async function saveCard(
     .executeTakeFirstOrThrow();
 }
 
+export async function removeCard({ db }: Scope, buyer: Caller): Promise<{ done: true }> {
+  await db.deleteFrom('cards').where('userId', '=', buyer.id).execute();
+  return { done: true };
+}
+
 /** The provider's reference for the buyer's card. */
 export async function requireCard({ db }: Scope, buyerId: string): Promise<string> {
   const own = db.selectFrom('cards').select('providerRef').where('userId', '=', buyerId);

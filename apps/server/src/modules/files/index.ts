@@ -1,8 +1,13 @@
 import { contract } from '@vigie/api';
 import { route, type Module } from '../../infra/http/route';
+import { uploadDocument } from './documents';
 import { getFile } from './links';
 
-export { linkTo } from './links';
-export { discardPicture, printCopy, receivePicture, variantsOf } from './pictures';
+export { claimDocuments, discardUnused } from './documents';
+export { linksToPicture } from './links';
+export { makePdf, requestPdf } from './pdfs';
+export { discardPicture, printCopy, receivePicture } from './pictures';
 
-export const files: Module = { routes: [route(contract.getFile, getFile)] };
+export const files: Module = {
+  routes: [route(contract.getFile, getFile), route(contract.uploadDocument, uploadDocument)],
+};

@@ -4,6 +4,7 @@ import type { Context, Scope } from '../../infra/context';
 import type { Download } from '../../infra/http/route';
 import { refusal } from '../../infra/refusal';
 import { sign, unsign } from '../../infra/signed-text';
+import { variantsOf } from './pictures';
 
 /**
  * For someone whose access has just been checked. It lasts between one and two hours, and stays the
@@ -13,6 +14,11 @@ export function linkTo({ settings, clock }: Scope, key: string, name = ''): stri
   const untilHour = Math.floor(clock.now().getTime() / HOUR_MS) + 2;
   const link = sign(settings.tokenSecret, 'file', [key, untilHour, name].join('~'));
   return `${API_PREFIX}${contract.getFile.path}?link=${link}`;
+}
+
+export function linksToPicture(scope: Scope, key: string): { url: string; thumbnailUrl: string } {
+  const { full, thumbnail } = variantsOf(key);
+  return { url: linkTo(scope, full), thumbnailUrl: linkTo(scope, thumbnail) };
 }
 
 export async function getFile(

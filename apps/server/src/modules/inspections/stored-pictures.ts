@@ -2,7 +2,7 @@ import type { Picture } from '@vigie/api';
 import type { Pictured } from '@vigie/domain';
 import type { Scope } from '../../infra/context';
 import { refusal } from '../../infra/refusal';
-import { linkTo, variantsOf } from '../files';
+import { linksToPicture } from '../files';
 
 export type StoredPicture = Pictured & { id: string; fileKey: string };
 
@@ -38,6 +38,5 @@ export async function requirePictures(
 }
 
 export function pictureView(scope: Scope, { fileKey, ...picture }: StoredPicture): Picture {
-  const { full, thumbnail } = variantsOf(fileKey);
-  return { ...picture, url: linkTo(scope, full), thumbnailUrl: linkTo(scope, thumbnail) };
+  return { ...picture, ...linksToPicture(scope, fileKey) };
 }

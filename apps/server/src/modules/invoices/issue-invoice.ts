@@ -19,15 +19,21 @@ export async function issueInvoice(
     .where('userId', '=', booking.specialistId)
     .executeTakeFirstOrThrow();
 
-  const { commune, invoiceSeries, timeZone, ...issuer } = specialist;
+  const { commune, invoiceSeries, ...issuer } = specialist;
   const liable = issuer.vatNumber !== null;
   const rateBp = vatRateBp({ inseeCode: commune.inseeCode, liable });
   await tx.db
     .insertInto('invoices')
     .values({
-      ...(await nextNumber(tx, { invoiceSeries, timeZone }, test)),
+      ...(await nextNumber(tx, { invoiceSeries, timeZone: issuer.timeZone }, test)),
       bookingId: booking.id,
       test,
+      service: {
+        car: `${booking.make} ${booking.model}`,
+        reference: booking.reference,
+        savingCents: booking.askingCents - (booking.negotiatedCents ?? booking.askingCents),
+        rateBp: booking.rateBp,
+      },
       issuer,
       customer: { name: `${buyer.firstName} ${buyer.lastName}`, address: buyer.billingAddress },
       amountCents,

@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { sql } from 'kysely';
-import type { Transaction } from '../../infra/context';
+import type { Scope, Transaction } from '../../infra/context';
 
 const padded = (number: number): string => String(number).padStart(4, '0');
 
@@ -29,4 +29,17 @@ export async function nextNumber(
     .returningAll()
     .executeTakeFirstOrThrow();
   return { number: `${series}-${padded(counter.lastNumber)}`, issuedAt: counter.lastIssuedAt };
+}
+
+/** The series in which the numbers that exist are not exactly 1 to the counter's last. */
+export async function seriesWithGaps({ db }: Scope): Promise<string[]> {
+  const { rows } = await sql<{ series: string }>`
+    select series from invoice_counters full join (
+      select substring(number from '^(.*)-\\d+$') as series, count(*) as issued,
+        max(substring(number from '\\d+$')::int) as highest
+      from invoices group by 1
+    ) as found using (series)
+    where last_number is distinct from issued or last_number is distinct from highest
+  `.execute(db);
+  return rows.map(({ series }) => series);
 }

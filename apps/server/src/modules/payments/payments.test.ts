@@ -142,7 +142,7 @@ describe('a charge', () => {
 
     vi.restoreAllMocks();
     const [{ id: paymentId }] = await story.rows('payments');
-    await Promise.all([1, 2].map(() => chargeFee.run(vigie.ctx, { paymentId })));
+    await Promise.all([1, 2].map(() => chargeFee.run(vigie.ctx, { key: paymentId })));
     expect((await story.read()).status).toBe('closed');
     expect([(await ledger(story)).length, (await story.rows('invoices')).length]).toEqual([1, 1]);
   });

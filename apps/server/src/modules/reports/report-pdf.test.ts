@@ -1,8 +1,8 @@
 import { checklistFor } from '@vigie/domain';
-import { extractText, getDocumentProxy } from 'unpdf';
 import { describe, expect, it } from 'vitest';
 import { useServer } from '../../../test/harness';
-import { download, drawn, upload } from '../../../test/pictures';
+import { readPdf } from '../../../test/pdfs';
+import { drawn, upload } from '../../../test/pictures';
 import { allOk, bookingAt } from '../../../test/story';
 
 const vigie = useServer();
@@ -24,21 +24,8 @@ async function deliver(story, changes = {}) {
   });
 }
 
-async function pdfOf({ buyer, one }, edition) {
-  expect(await buyer.getReportPdf({ ...one, ...edition })).toEqual({ url: null });
-  await vigie.server.finishJobs();
-  const { url } = await buyer.getReportPdf({ ...one, ...edition });
-  const { bytes, response } = await download(vigie, url);
-  const { text } = await extractText(await getDocumentProxy(new Uint8Array(bytes)), {
-    mergePages: true,
-  });
-  return {
-    bytes,
-    response,
-    text: text.replace(/\s+/g, ' '),
-    pictures: bytes.toString('latin1').split('/DCTDecode').length - 1,
-  };
-}
+const pdfOf = ({ buyer, one }, edition) =>
+  readPdf(vigie, () => buyer.getReportPdf({ ...one, ...edition }));
 
 describe('a report’s PDF', () => {
   it('is in the reader’s language, and prints what people typed as text', async () => {

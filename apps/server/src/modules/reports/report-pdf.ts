@@ -1,15 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { contract, InputOf } from '@vigie/api';
 import { showsPapers } from '@vigie/domain';
 import type { Caller } from '../../infra/access-tokens';
 import type { Context, Job } from '../../infra/context';
-import { typeset } from '../../infra/pdf/typeset';
 import { refusal } from '../../infra/refusal';
-import { withScratchFolder } from '../../infra/scratch-folder';
 import { getBooking } from '../bookings';
-import { linkTo, printCopy } from '../files';
+import { makePdf, printCopy, requestPdf } from '../files';
 import { readPictures, type StoredPicture } from '../inspections';
 import { readReport } from './get-report';
 import { reportPages } from './report-pages';
@@ -20,7 +17,6 @@ const TEMPLATE = new URL('report.typ', import.meta.url);
 /** Shared between the pictures, so that the fullest report still fits in an email of 25 MB. */
 const BUDGET_BYTES = { photo: 14_000_000, scan: 7_000_000 };
 
-/** A report never changes, so each edition is made once, by a job. */
 export async function getReportPdf(
   ctx: Context,
   caller: Caller,
@@ -29,21 +25,16 @@ export async function getReportPdf(
   const booking = await getBooking(ctx, caller, edition);
   if (!booking.reportDeliveredAt) throw refusal('too_early');
 
-  const { fileKey } = await ctx.transaction(async (tx) => {
-    const added = await tx.db
-      .insertInto('reportPdfs')
-      .values(edition)
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('bookingId')
-      .executeTakeFirst();
-    if (added) await tx.enqueue(makeReportPdf, { edition, buyerId: booking.buyer.id });
-    return tx.db
-      .selectFrom('reportPdfs')
-      .select('fileKey')
-      .where((eb) => eb.and(edition))
-      .executeTakeFirstOrThrow();
-  });
-  return { url: fileKey && linkTo(ctx, fileKey, `Vigie-${booking.reference}.pdf`) };
+  return requestPdf(ctx, pdfOf(edition), `Vigie-${booking.reference}.pdf`, (tx) =>
+    tx.enqueue(makeReportPdf, { edition, buyerId: booking.buyer.id }),
+  );
+}
+
+function pdfOf({ bookingId, language, withPapers }: Edition): {
+  bookingId: string;
+  edition: string;
+} {
+  return { bookingId, edition: `report ${language}${withPapers ? ' with papers' : ''}` };
 }
 
 export const makeReportPdf: Job<{ edition: Edition; buyerId: string }> = {
@@ -58,18 +49,9 @@ export const makeReportPdf: Job<{ edition: Edition; buyerId: string }> = {
       papersLeftOut: pictures.length < all.length,
     });
 
-    const fileKey = `${randomUUID()}.pdf`;
-    await withScratchFolder(async (folder) => {
-      await writePictures(ctx, folder, pictures);
-      await ctx.files.put(fileKey, await typeset(folder, TEMPLATE, pages));
-    });
-    const recorded = await ctx.db
-      .updateTable('reportPdfs')
-      .set({ fileKey })
-      .where((eb) => eb.and({ ...edition, fileKey: null }))
-      .returning('fileKey')
-      .executeTakeFirst();
-    if (!recorded) await ctx.files.remove(fileKey);
+    await makePdf(ctx, pdfOf(edition), TEMPLATE, pages, (folder) =>
+      writePictures(ctx, folder, pictures),
+    );
   },
 };
 

@@ -10,7 +10,7 @@ export async function listReviews(
 ): Promise<OutputOf<typeof contract.listReviews>> {
   const rows = await db
     .selectFrom('reviews')
-    .select(['id', 'author', 'rating', 'comment', 'inspectedAt', 'createdAt'])
+    .select(['id', 'author', 'rating', 'comment', 'reply', 'inspectedAt', 'createdAt'])
     .where('specialistId', '=', specialistId)
     .where(olderThan('reviews', cursor))
     .orderBy('createdAt', 'desc')

@@ -81,10 +81,10 @@ describe('a specialist', () => {
   it('cannot apply without a proof or the mandate, or with someone else’s document', async () => {
     const [{ save }, other] = [await applicant('48095'), await applicant('48095')];
     const [theirs] = (await other.person.getOwnProfile({})).profile.documents;
+    await expect(save({ portraitId: theirs.id })).rejects.toThrow('pictures_missing');
     for (const [changes, fields] of [
       [{ proofIds: [] }, { proofIds: 'proof_needed' }],
       [{ acceptsMandate: false }, { acceptsMandate: 'must_accept' }],
-      [{ portraitId: theirs.id }, { portraitId: 'invalid' }],
     ]) {
       await expect(save(changes)).rejects.toMatchObject({ details: { fields } });
     }

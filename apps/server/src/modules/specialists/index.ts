@@ -1,6 +1,5 @@
 import { contract } from '@vigie/api';
 import { route, type Module } from '../../infra/http/route';
-import { uploadDocument } from './documents';
 import { getSpecialist, listSlots } from './get-specialist';
 import { getOwnProfile, setAvailable, setDayException } from './own-profile';
 import { saveOwnProfile } from './save-own-profile';
@@ -21,6 +20,5 @@ export const specialists: Module = {
     route(contract.saveOwnProfile, saveOwnProfile),
     route(contract.setAvailable, setAvailable),
     route(contract.setDayException, setDayException),
-    route(contract.uploadDocument, uploadDocument),
   ],
 };

@@ -3,7 +3,7 @@ import { after, distanceKm, publicName, type Point } from '@vigie/domain';
 import { sql, type SelectQueryBuilder, type Selectable } from 'kysely';
 import type { Scope } from '../../infra/context';
 import type { Tables } from '../../infra/database/engine';
-import { linkTo, variantsOf } from '../files';
+import { linksToPicture } from '../files';
 import { freeSlots, SLOT_MS, type Agenda } from './weekly-slots';
 
 export type Listed = Selectable<Tables['specialistProfiles']> &
@@ -43,7 +43,7 @@ export function cardOf(scope: Scope, specialist: Listed, point: Point): Speciali
   return {
     id: specialist.userId,
     name: publicName(specialist),
-    photoUrl: portraitKey && linkTo(scope, variantsOf(portraitKey).thumbnail),
+    photoUrl: portraitKey && linksToPicture(scope, portraitKey).thumbnailUrl,
     commune: commune.label,
     communeCentre: { lat: commune.lat, lng: commune.lng },
     distanceKm: Math.round(distanceTo(specialist, point)),

@@ -3,7 +3,7 @@ import { addDays, LIMITS } from '@vigie/domain';
 import type { Caller } from '../../infra/access-tokens';
 import type { Context, Scope } from '../../infra/context';
 import { invalidField, refusal } from '../../infra/refusal';
-import { linkTo, variantsOf } from '../files';
+import { linksToPicture } from '../files';
 import { localDay } from './weekly-slots';
 
 export async function getOwnProfile(
@@ -35,7 +35,7 @@ export async function getOwnProfile(
   if (!profile) return { profile: null };
 
   const files = await scope.db
-    .selectFrom('specialistDocuments')
+    .selectFrom('documents')
     .select(['id', 'kind', 'fileKey'])
     .where('userId', '=', specialist.id)
     .where('inUse', '=', true)
@@ -43,7 +43,7 @@ export async function getOwnProfile(
     .execute();
   const documents = files.map(({ fileKey, ...file }) => ({
     ...file,
-    url: linkTo(scope, variantsOf(fileKey).full),
+    url: linksToPicture(scope, fileKey).url,
   }));
   return { profile: { ...profile, documents } };
 }

@@ -3,8 +3,8 @@ import { statusAfterEdit, vatNumberOf } from '@vigie/domain';
 import type { Caller } from '../../infra/access-tokens';
 import type { Context } from '../../infra/context';
 import { invalidField } from '../../infra/refusal';
+import { claimDocuments, discardUnused } from '../files';
 import { communeByCode } from '../places';
-import { adoptDocuments, discardUnused } from './documents';
 import { requireOwnProfile } from './own-profile';
 
 export async function saveOwnProfile(
@@ -36,6 +36,20 @@ export async function saveOwnProfile(
     if (status === 'pending_review' && application.proofIds.length === 0)
       throw invalidField('proofIds', 'proof_needed');
 
+    // Those that the profile no longer names are discarded below.
+    await tx.db
+      .updateTable('documents')
+      .set({ inUse: false })
+      .where('userId', '=', userId)
+      .execute();
+    await claimDocuments(tx, userId, 'proof', application.proofIds);
+    const [portraitKey = null] = await claimDocuments(
+      tx,
+      userId,
+      'portrait',
+      application.portraitId ? [application.portraitId] : [],
+    );
+
     const profile = {
       ...{ status, legalName, siret, soleTrader, bio, experienceYears, rateBp, radiusKm, commune },
       specialties: [...new Set(application.specialties)],
@@ -44,7 +58,7 @@ export async function saveOwnProfile(
       baseLat: commune.lat,
       baseLng: commune.lng,
       timeZone: commune.timeZone,
-      portraitKey: await adoptDocuments(tx, userId, application),
+      portraitKey,
     };
     const once = { userId, paymentAccountId, mandateAcceptedAt: tx.clock.now() };
     // Not an upsert, which would draw a number for a series of invoices at each edit.

@@ -1,1 +1,1 @@
-export { openTicket } from './open-ticket';
+export { closeTickets, openDiscrepancy, openTicket } from './tickets';

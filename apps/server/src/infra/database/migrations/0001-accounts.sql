@@ -53,3 +53,14 @@ create table idempotency_keys (
 );
 
 create index idempotency_keys_age on idempotency_keys (created_at);
+
+create table documents (
+  user_id uuid not null references users,
+  id uuid not null,
+  kind text not null check (kind in ('portrait', 'proof', 'claim')),
+  file_key text not null,
+  -- Named by a profile or a claim. Until then it is only an upload.
+  in_use boolean not null default false,
+  created_at timestamptz not null,
+  primary key (user_id, id)
+);

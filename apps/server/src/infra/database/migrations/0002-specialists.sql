@@ -48,17 +48,6 @@ create table specialist_profiles (
 create index specialist_coverage on specialist_profiles using gist (coverage)
   where status = 'approved' and available;
 
-create table specialist_documents (
-  user_id uuid not null references users,
-  id uuid not null,
-  kind text not null check (kind in ('portrait', 'proof')),
-  file_key text not null,
-  -- Named by the profile. Until then it is only an upload.
-  in_use boolean not null default false,
-  created_at timestamptz not null,
-  primary key (user_id, id)
-);
-
 create table slots (
   id uuid primary key default gen_random_uuid(),
   specialist_id uuid not null references specialist_profiles,

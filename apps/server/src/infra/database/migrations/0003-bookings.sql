@@ -47,6 +47,8 @@ create table bookings (
   opinion text check (opinion in ('favourable', 'unfavourable')),
   report_delivered_at timestamptz,
   guarantee_until timestamptz,
+  withdrawn_at timestamptz,
+  reviewed boolean not null default false,
   end_reason text,
   end_note text not null default '',
   created_at timestamptz not null,
@@ -87,9 +89,11 @@ create index notifications_unread on notifications (user_id) where read_at is nu
 
 create table tickets (
   id uuid primary key default gen_random_uuid(),
-  booking_id uuid not null references bookings,
+  -- Null for a discrepancy in the books.
+  booking_id uuid references bookings,
   kind text not null,
   message text not null,
+  resolution text,
   created_at timestamptz not null,
   closed_at timestamptz
 );
@@ -97,6 +101,8 @@ create table tickets (
 -- A dispute is the buyer's own words, so each is kept; an alert is raised once.
 create unique index one_open_alert on tickets (booking_id, kind)
   where closed_at is null and kind <> 'price_dispute';
+
+create unique index one_ticket_per_discrepancy on tickets (message) where kind = 'discrepancy';
 
 create table reviews (
   id uuid primary key default gen_random_uuid(),
@@ -106,8 +112,23 @@ create table reviews (
   author text not null,
   rating integer not null check (rating between 1 and 5),
   comment text not null,
+  reply text,
+  flagged boolean not null default false,
   inspected_at timestamptz not null,
   created_at timestamptz not null
 );
 
 create index reviews_of_specialist on reviews (specialist_id, created_at, id);
+
+create function tally_reviews() returns trigger language plpgsql as $$
+begin
+  update specialist_profiles
+  set rating_sum = rating_sum + coalesce(new.rating, 0) - coalesce(old.rating, 0),
+    review_count = review_count + (new.id is not null)::int - (old.id is not null)::int
+  where user_id = coalesce(new.specialist_id, old.specialist_id);
+  return null;
+end
+$$;
+
+create trigger reviews_are_tallied after insert or delete or update of rating on reviews
+  for each row execute function tally_reviews();

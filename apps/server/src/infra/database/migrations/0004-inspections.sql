@@ -39,11 +39,27 @@ create table reports (
 create trigger reports_are_final before update on reports
   for each row execute function refuse_change();
 
-create table report_pdfs (
-  booking_id uuid not null references reports,
-  language text not null,
-  with_papers boolean not null,
+create table pdfs (
+  booking_id uuid not null references bookings,
+  edition text not null,
   -- Null while it is being made.
   file_key text,
-  primary key (booking_id, language, with_papers)
+  primary key (booking_id, edition)
 );
+
+create table claims (
+  id uuid primary key default gen_random_uuid(),
+  booking_id uuid not null references reports,
+  status text not null check (status in ('open', 'accepted', 'rejected')),
+  description text not null,
+  code text,
+  picture_keys text[] not null,
+  reply text,
+  decision_reason text not null default '',
+  refund_cents integer not null default 0 check (refund_cents >= 0),
+  created_at timestamptz not null,
+  decided_at timestamptz
+);
+
+create index claims_of_booking on claims (booking_id);
+create unique index one_open_claim on claims (booking_id) where status = 'open';

@@ -1,4 +1,4 @@
-import type { PostalAddress } from '@vigie/api';
+import type { DocumentKind, PostalAddress } from '@vigie/api';
 import type { Language, Role } from '@vigie/domain';
 import type { Generated } from 'kysely';
 
@@ -23,6 +23,14 @@ export interface AccountTables {
     generation: Generated<number>;
     usedAt: Date;
     revokedAt: Date | null;
+  };
+  documents: {
+    userId: string;
+    id: string;
+    kind: DocumentKind;
+    fileKey: string;
+    inUse: Generated<boolean>;
+    createdAt: Date;
   };
   signInAttempts: { emailDigest: string; failures: number; lastAt: Date };
   idempotencyKeys: {

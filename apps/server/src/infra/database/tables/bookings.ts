@@ -4,7 +4,7 @@ import type {
   DraftAnswer,
   BookingStatus,
   EndReason,
-  Language,
+  ClaimStatus,
   PictureKind,
   Opinion,
   Role,
@@ -47,6 +47,8 @@ export interface BookingTables {
     opinion: Opinion | null;
     reportDeliveredAt: Date | null;
     guaranteeUntil: Date | null;
+    withdrawnAt: Date | null;
+    reviewed: Generated<boolean>;
     endReason: EndReason | null;
     endNote: Generated<string>;
     createdAt: Date;
@@ -74,7 +76,8 @@ export interface BookingTables {
   };
   tickets: {
     id: Generated<string>;
-    bookingId: string;
+    bookingId: string | null;
+    resolution: string | null;
     kind: TicketKind;
     message: string;
     createdAt: Date;
@@ -89,11 +92,19 @@ export interface BookingTables {
     kind: PictureKind;
     fileKey: string | null;
   };
-  reportPdfs: {
+  pdfs: { bookingId: string; edition: string; fileKey: string | null };
+  claims: {
+    id: Generated<string>;
     bookingId: string;
-    language: Language;
-    withPapers: boolean;
-    fileKey: string | null;
+    status: ClaimStatus;
+    description: string;
+    code: string | null;
+    pictureKeys: string[];
+    reply: string | null;
+    decisionReason: Generated<string>;
+    refundCents: Generated<number>;
+    createdAt: Date;
+    decidedAt: Date | null;
   };
   reports: {
     bookingId: string;

@@ -1,6 +1,6 @@
 import type { Card, DeclineReason, PostalAddress } from '@vigie/api';
-import type { Generated } from 'kysely';
-import type { Outcome } from '../../payment-provider/provider';
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { MovementKind, Outcome } from '../../payment-provider/provider';
 
 interface InvoiceParty {
   name: string;
@@ -17,23 +17,42 @@ export interface PaymentTables {
     cardRef: string;
     status: 'pending' | 'succeeded' | 'failed' | 'refunded';
     declineReason: DeclineReason | null;
+    needsAction: Generated<boolean>;
     processorRef: string | null;
     createdAt: Date;
   };
-  transfers: {
-    id: Generated<string>;
+  refunds: {
+    id: string;
     paymentId: string;
-    accountId: string;
     amountCents: number;
+    reason: string;
+    status: 'pending' | 'succeeded' | 'failed';
+    createdAt: Date;
+  };
+  transfers: {
+    key: Generated<string>;
+    paymentId: string;
+    specialistId: string;
+    amountCents: number;
+    failures: Generated<number>;
     processorRef: string | null;
+    createdAt: Date;
+    dueAt: Date;
     sentAt: Date | null;
   };
   invoiceCounters: { series: string; lastNumber: number; lastIssuedAt: Date };
   invoices: {
     number: string;
     bookingId: string;
+    corrects: string | null;
+    service: { car: string; reference: string; savingCents: number; rateBp: number };
     test: boolean;
-    issuer: InvoiceParty & { siret: string; soleTrader: boolean; vatNumber: string | null };
+    issuer: InvoiceParty & {
+      siret: string;
+      soleTrader: boolean;
+      vatNumber: string | null;
+      timeZone: string;
+    };
     customer: InvoiceParty;
     amountCents: number;
     vatCents: number;
@@ -45,9 +64,14 @@ export interface PaymentTables {
   };
   localProviderLedger: {
     key: string;
-    kind: 'charge' | 'transfer';
+    kind: MovementKind;
     counterpart: string;
     amountCents: number;
     outcome: Outcome;
+    reference: GeneratedAlways<string | null>;
+    source: string | null;
+    interim: 'pending' | 'requires_action' | null;
+    settlesAt: Date;
+    calls: Generated<number>;
   };
 }

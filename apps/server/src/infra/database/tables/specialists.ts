@@ -1,4 +1,4 @@
-import type { DocumentKind, OwnProfile, Place } from '@vigie/api';
+import type { OwnProfile, Place } from '@vigie/api';
 import type { SpecialistStatus, Specialty } from '@vigie/domain';
 import type { Generated, GeneratedAlways } from 'kysely';
 
@@ -30,14 +30,6 @@ export interface SpecialistTables {
     paymentAccountId: string;
     invoiceSeries: GeneratedAlways<number>;
   };
-  specialistDocuments: {
-    userId: string;
-    id: string;
-    kind: DocumentKind;
-    fileKey: string;
-    inUse: Generated<boolean>;
-    createdAt: Date;
-  };
   streets: {
     inseeCode: string;
     postcode: string;
@@ -60,6 +52,8 @@ export interface SpecialistTables {
     author: string;
     rating: number;
     comment: string;
+    reply: string | null;
+    flagged: Generated<boolean>;
     inspectedAt: Date;
     createdAt: Date;
   };

@@ -1,14 +1,13 @@
-import type { Application, contract, InputOf } from '@vigie/api';
+import type { contract, DocumentKind, InputOf } from '@vigie/api';
 import { LIMITS } from '@vigie/domain';
-import { sql } from 'kysely';
 import type { Caller } from '../../infra/access-tokens';
 import type { Context, Transaction } from '../../infra/context';
 import type { Exchange } from '../../infra/http/route';
-import { invalidField } from '../../infra/refusal';
-import { discardPicture, receivePicture } from '../files';
+import { refusal } from '../../infra/refusal';
+import { discardPicture, receivePicture } from './pictures';
 
-/** Enough for all that one profile can name. Older uploads that none has named make way. */
-const MOST_UNUSED = LIMITS.proofs + 1;
+/** Enough for all that one profile or claim can name. Older uploads that none has named make way. */
+const MOST_UNUSED = LIMITS.documents + 1;
 
 export async function uploadDocument(
   ctx: Context,
@@ -19,7 +18,7 @@ export async function uploadDocument(
   const fileKey = await receivePicture(ctx, file);
   const createdAt = ctx.clock.now();
   const stored = await ctx.db
-    .insertInto('specialistDocuments')
+    .insertInto('documents')
     .values({ userId, id, kind, fileKey, createdAt })
     .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet({ createdAt }))
     .returning('fileKey')
@@ -29,30 +28,23 @@ export async function uploadDocument(
   return { stored: id };
 }
 
-/** Marks the documents that a profile names, and no others, as in use. Answers with the portrait's file. */
-export async function adoptDocuments(
+/** Marks a person's own uploads as in use, and answers with their files. */
+export async function claimDocuments(
   { db }: Transaction,
   userId: string,
-  named: Application,
-): Promise<string | null> {
-  const own = await db
-    .selectFrom('specialistDocuments')
-    .selectAll()
-    .where('userId', '=', userId)
-    .forUpdate()
+  kind: DocumentKind,
+  ids: readonly string[],
+): Promise<string[]> {
+  const claimed = await db
+    .updateTable('documents')
+    .set({ inUse: true })
+    .where((eb) => eb.and({ userId, kind }).and('id', '=', eb.fn.any(eb.val([...ids]))))
+    .returning(['id', 'fileKey'])
     .execute();
-  const portrait = own.find(({ id, kind }) => id === named.portraitId && kind === 'portrait');
-  const proofs = own.filter(({ id, kind }) => named.proofIds.includes(id) && kind === 'proof');
-  if (named.portraitId && !portrait) throw invalidField('portraitId', 'invalid');
-  if (proofs.length !== named.proofIds.length) throw invalidField('proofIds', 'invalid');
-
-  const ids = portrait ? [portrait.id, ...named.proofIds] : named.proofIds;
-  await db
-    .updateTable('specialistDocuments')
-    .set({ inUse: sql`id = any(${ids})` })
-    .where('userId', '=', userId)
-    .execute();
-  return portrait?.fileKey ?? null;
+  if (claimed.length !== ids.length) throw refusal('pictures_missing');
+  return claimed
+    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+    .map(({ fileKey }) => fileKey);
 }
 
 export async function discardUnused(
@@ -62,13 +54,13 @@ export async function discardUnused(
 ): Promise<void> {
   const unused = { userId, inUse: false };
   const older = ctx.db
-    .selectFrom('specialistDocuments')
+    .selectFrom('documents')
     .select('id')
     .where((eb) => eb.and(unused))
     .orderBy('createdAt', 'desc')
     .offset(newestKept);
   const gone = await ctx.db
-    .deleteFrom('specialistDocuments')
+    .deleteFrom('documents')
     .where((eb) => eb.and(unused))
     .where('id', 'in', older)
     .returning('fileKey')

@@ -1,0 +1,2 @@
+export { ClaimScreen } from './ClaimScreen';
+export { GuaranteeScreen } from './GuaranteeScreen';

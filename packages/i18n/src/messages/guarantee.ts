@@ -1,0 +1,68 @@
+import { defineMessages } from '../define-messages';
+
+export const guarantee = defineMessages({
+  fr: {
+    title: 'Garantie',
+    until: 'Jusqu’au {{date}} à {{time}}',
+    claim: 'Faire jouer la garantie',
+    over: 'La garantie a pris fin le {{date}} : il n’est plus possible de réclamer.',
+    claimOf: 'Réclamation du {{date}}',
+    status: {
+      open: 'Ouverte',
+      accepted: 'Acceptée',
+      rejected: 'Rejetée',
+    },
+    waiting: 'L’assistance l’étudie. La décision s’affichera ici.',
+    about: 'Point contesté : {{point}}',
+    decision: 'Décision du {{date}} : {{reason}}',
+    refund: '{{amount}} remboursés',
+    form: {
+      title: 'Réclamation',
+      lead: 'Décrivez le défaut que l’inspection aurait dû trouver.',
+      description: 'Le défaut, et comment vous l’avez découvert',
+      point: 'Point du rapport concerné',
+      pointHint: 'Tapez un mot : pneu, embrayage, climatisation…',
+      photo: 'Photo du défaut',
+      send: 'Envoyer la réclamation',
+    },
+    reply: {
+      action: 'Répondre à la réclamation',
+      title: 'Votre version',
+      text: 'L’acheteur et l’assistance la liront.',
+      label: 'Votre réponse',
+      confirm: 'Envoyer la réponse',
+    },
+  },
+  en: {
+    title: 'Guarantee',
+    until: 'Until {{date}} at {{time}}',
+    claim: 'Claim guarantee',
+    over: 'The guarantee ended on {{date}}, so a claim is no longer possible.',
+    claimOf: 'Claim of {{date}}',
+    status: {
+      open: 'Open',
+      accepted: 'Accepted',
+      rejected: 'Rejected',
+    },
+    waiting: 'Support is looking at it. The decision will show here.',
+    about: 'Checkpoint contested: {{point}}',
+    decision: 'Decision of {{date}}: {{reason}}',
+    refund: '{{amount}} refunded',
+    form: {
+      title: 'Claim',
+      lead: 'Describe the fault that the inspection should have found.',
+      description: 'The fault, and how you found it',
+      point: 'Checkpoint concerned',
+      pointHint: 'Type a word: tyre, clutch, air conditioning…',
+      photo: 'Photo of the fault',
+      send: 'Send the claim',
+    },
+    reply: {
+      action: 'Reply to the claim',
+      title: 'Your side',
+      text: 'The buyer and support will read it.',
+      label: 'Your reply',
+      confirm: 'Send the reply',
+    },
+  },
+});

@@ -1,0 +1,58 @@
+import { defineMessages } from '../define-messages';
+
+export const review = defineMessages({
+  fr: {
+    leave: 'Laisser un avis',
+    title: 'Votre avis sur {{name}}',
+    text: 'Il sera publié avec votre prénom et votre initiale, et ne pourra plus être modifié.',
+    rating: 'Note',
+    stars_one: '{{count}} étoile',
+    stars_other: '{{count}} étoiles',
+    comment: 'Commentaire',
+    send: 'Publier mon avis',
+    by: 'L’avis de {{name}}',
+    replyOf: 'Réponse de {{name}} : {{reply}}',
+    reply: {
+      action: 'Répondre',
+      title: 'Répondre à cet avis',
+      text: 'Votre réponse est publique, sous l’avis.',
+      label: 'Votre réponse',
+      confirm: 'Publier la réponse',
+    },
+    flag: {
+      action: 'Signaler',
+      title: 'Signaler cet avis',
+      text: 'L’assistance l’examinera. Il reste visible d’ici là.',
+      label: 'Ce qui ne va pas',
+      confirm: 'Envoyer à l’assistance',
+    },
+    flagged: 'Signalé à l’assistance',
+  },
+  en: {
+    leave: 'Leave a review',
+    title: 'Your review of {{name}}',
+    text: 'It is published with your first name and your initial, and cannot be changed afterwards.',
+    rating: 'Rating',
+    stars_one: '{{count}} star',
+    stars_other: '{{count}} stars',
+    comment: 'Comment',
+    send: 'Publish my review',
+    by: '{{name}}’s review',
+    replyOf: '{{name}}’s reply: {{reply}}',
+    reply: {
+      action: 'Reply',
+      title: 'Reply to this review',
+      text: 'Your reply is public, below the review.',
+      label: 'Your reply',
+      confirm: 'Publish the reply',
+    },
+    flag: {
+      action: 'Flag',
+      title: 'Flag this review',
+      text: 'Support will look at it. It stays visible until then.',
+      label: 'What is wrong',
+      confirm: 'Send to support',
+    },
+    flagged: 'Flagged to support',
+  },
+});
