@@ -33,7 +33,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['apps/mobile/*.js', '**/*.cjs'],
+    files: ['apps/mobile/*.js', 'apps/mobile/test/device.ts', '**/*.cjs'],
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

@@ -8,7 +8,7 @@ export default defineConfig({
   testIgnore: 'screenshots/**',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '50%',
+  workers: '75%',
   reporter: 'list',
   // Only to end a test that hangs: none is judged on its speed.
   timeout: 300_000,

@@ -26,7 +26,7 @@ export { ConfirmSheet, Sheet } from './Sheet';
 export { stackHeader } from './stack-header';
 export { Awaiting, EmptyState } from './states';
 export { Text } from './Text';
-export { TextField, type TextFieldProps } from './TextField';
+export type { TextFieldProps } from './TextField';
 export { fontFamily, useColors, type Icon } from './theme';
 export { Touchable } from './Touchable';
 export { dotted, useWords } from './words';

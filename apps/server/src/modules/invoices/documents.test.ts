@@ -29,7 +29,7 @@ describe('an invoice’s PDF', () => {
     [
       'under the exemption',
       { vatNumber: null },
-      ['Total HT 80,00 €', 'TVA non applicable, art. 293 B du CGI'],
+      ['Total HT 80,00 € Total TTC', 'TVA non applicable, art. 293 B du CGI'],
     ],
   ])('has the required mentions, and the right VAT %s', async (_, profile, vat) => {
     const story = await bookingAt(vigie, 'priced', { profile });

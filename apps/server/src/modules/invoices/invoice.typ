@@ -2,6 +2,7 @@
 #let color(name) = rgb(data.colors.at(name))
 #let quiet(body) = text(fill: color("muted"), body)
 #let is-credit = data.corrects != none
+#let has-vat = data.vatExemption == none and not data.isOutsideVat
 #let kind = if is-credit { "Avoir" } else { "Facture" }
 
 #set document(title: kind + " " + data.number, author: data.issuer.name)
@@ -13,10 +14,14 @@
 )
 #show regex("\S{30,}"): word => word.text.clusters().join(sym.zws)
 
-#text(26pt, weight: "bold", kind) #h(1fr) #text(14pt, weight: "bold", fill: color("brand"))[Vigie]
-#v(-12pt)
-#text(12pt, weight: "semibold")[N° #data.number]
-#if is-credit [\ #quiet[Rectifie la facture n° #data.corrects]]
+#stack(
+  spacing: 12pt,
+  [#text(26pt, weight: "bold", kind) #h(1fr) #text(14pt, weight: "bold", fill: color("brand"))[Vigie]],
+  [
+    #text(12pt, weight: "semibold")[N° #data.number]
+    #if is-credit [\ #quiet[Rectifie la facture n° #data.corrects]]
+  ],
+)
 
 #if data.test {
   block(width: 100%, fill: color("brandSoft"), radius: 8pt, inset: 10pt, above: 14pt, text(fill: color("brand"))[
@@ -58,7 +63,7 @@
     #quiet[#data.service.car · réservation #data.service.reference]
     #if not is-credit [\ #quiet[Commission de #data.service.rate TTC sur une économie de #data.service.saving]]
   ],
-  [1], data.beforeVat, data.vatRate,
+  [1], data.beforeVat, if has-vat { data.vatRate } else [–],
 )
 
 #align(right, grid(
@@ -66,7 +71,7 @@
   row-gutter: 10pt,
   align: (left, right),
   quiet[Total HT], data.beforeVat,
-  quiet[TVA à #data.vatRate], data.vat,
+  ..if has-vat { (quiet[TVA à #data.vatRate], data.vat) },
   ..([Total TTC], data.total).map(text.with(13pt, weight: "bold")),
 ))
 

@@ -34,7 +34,7 @@ export function reportPages(
     pictures
       .filter((picture) => picture.code === code && picture.kind === kind)
       .map(({ id }) => `${id}.jpg`);
-  const printed = <Line extends ReportLine>(line: Line, withPhotos = true): object => ({
+  const printed = (line: ReportLine, withPhotos = true): object => ({
     ...line,
     word: t(`inspection.results.${line.result}`),
     photos: withPhotos ? filesOf(line.code, 'photo') : [],
