@@ -42,6 +42,8 @@ export class Person {
   }
 
   async types(values) {
+    // Forms move the focus on a timer. No hand is quicker than that, but a test is.
+    await this.page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
     for (const [label, value] of Object.entries(values)) await this.field(label).fill(value);
   }
 
