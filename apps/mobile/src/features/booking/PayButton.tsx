@@ -54,7 +54,9 @@ export function ConfirmButton({ bookingId, deal }: { bookingId: string; deal: De
 export function PayButton({ bookingId, deal }: { bookingId: string; deal: Deal }): ReactNode {
   const { t, format } = useWords();
   const navigation = useNavigation();
-  const pay = useMove(useAccount().api.payFee);
+  const { api } = useAccount();
+  // With the card in its input, another card is a new attempt and never a replay of the last.
+  const pay = useMove((_card: unknown, options) => api.payFee({ bookingId }, options));
   const card = useCard().data?.card;
   return (
     <>
@@ -62,7 +64,7 @@ export function PayButton({ bookingId, deal }: { bookingId: string; deal: Deal }
       <Button
         label={t('booking.pay', { fee: format.fee(computeFee(deal)) })}
         busy={pay.busy}
-        onPress={() => pay.run({ bookingId })}
+        onPress={() => pay.run(card)}
       />
       <Button
         kind="text"

@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { observer } from 'mobx-react-lite';
+import { ApiError } from '@vigie/api';
 import { useState, type ReactNode } from 'react';
 import {
   carName,
@@ -54,8 +55,12 @@ export const ConfirmBookingScreen = observer(function ConfirmBookingScreen({
   if (!specialist.data) return <AwaitingScreen title={title} request={specialist} />;
   if (!slots.data) return <AwaitingScreen title={title} request={slots} />;
   const { rateBp, firstName, name } = specialist.data;
-  // A slot that someone else has taken meanwhile is no longer chosen.
-  const slotStart = slots.data.slots.find(({ start }) => start === picked)?.start;
+  // A slot that someone else has taken meanwhile is no longer chosen. After a lost reply it may be
+  // this very request that holds it, so it stays chosen, and sending again finds that booking.
+  const mayBeBooked =
+    book.error !== null && !(book.error instanceof ApiError && book.error.isFinal);
+  const isFree = slots.data.slots.some(({ start }) => start === picked);
+  const slotStart = isFree || mayBeBooked || book.busy ? picked : undefined;
 
   const [stillNeeded] = [
     !slotStart && t('request.confirm.chooseSlot'),

@@ -19,15 +19,17 @@ export async function lockBooking(
   bookingId: string,
   party: Caller | 'system',
 ): Promise<LockedBooking> {
-  const byId = db
-    .selectFrom('bookings')
+  const byId = db.selectFrom('bookings').where('bookings.id', '=', bookingId);
+  const own = party === 'system' ? byId : byId.where(partyColumn(party), '=', party.id);
+  // Locked alone: a join would lose the row if its slot changed while this waited for the lock.
+  await own
+    .select('id')
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => refusal('not_found'));
+  return byId
     .innerJoin('slots', 'slots.id', 'slotId')
     .innerJoin('vehicles', 'vehicles.id', 'vehicleId')
     .selectAll('bookings')
     .select(['startsAt as slotStart', 'make', 'model', 'fuel', 'gearbox'])
-    .where('bookings.id', '=', bookingId)
-    .forNoKeyUpdate('bookings');
-  const own =
-    party === 'system' ? byId : byId.where(`bookings.${partyColumn(party)}`, '=', party.id);
-  return own.executeTakeFirstOrThrow(() => refusal('not_found'));
+    .executeTakeFirstOrThrow();
 }

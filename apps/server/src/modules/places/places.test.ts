@@ -63,3 +63,7 @@ describe('a pin', () => {
     expect(communeOf({ inseeCode: '75056', lat: 49.4936, lng: 0.108 }).label).toBe('Le Havre');
   });
 });
+
+it('finds a commune by the second half of its double name', () => {
+  expect(searchTowns('Seythenex').places[0].inseeCode).toBe('74123');
+});

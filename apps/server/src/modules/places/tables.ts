@@ -92,6 +92,13 @@ function load(): Tables {
       addName(wordsOf(text), { commune, kind: 'former', text });
   }
 
+  // Half of a merged commune's double name is still what its people say, and the source may lack it.
+  for (const commune of byCode.values()) {
+    const half = /^(?!Saint)\p{L}{4,}-(\p{Lu}\p{L}{7,})$/u.exec(commune.name)?.[1];
+    if (half && !byKey.has(keyOf(wordsOf(half))))
+      addName(wordsOf(half), { commune, kind: 'short', text: commune.name });
+  }
+
   const keys = [...byKey.keys()].sort();
   const keysByLength: Tables['keysByLength'] = new Map();
   for (const key of keys) add(keysByLength, key.length, key);
